@@ -1,0 +1,3 @@
+const { createJestConfig } = require('./tests/createJestConfig');
+
+module.exports = createJestConfig({ rootDir: __dirname });
