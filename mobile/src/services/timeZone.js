@@ -1,0 +1,3 @@
+export function getTimeZone() {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
