@@ -1,0 +1,73 @@
+//! Detects an upload's type from its bytes, and rewrites it without metadata.
+
+use std::path::Path;
+
+use tempfile::TempPath;
+use tokio::io::AsyncReadExt;
+
+use super::create_file_error;
+use super::photo::process_photo;
+use super::video::VideoProcessor;
+use crate::config::Config;
+use crate::error::ApiResult;
+use crate::infrastructure::blocking_pool::BlockingPool;
+
+pub const THUMBNAIL_EDGE_PIXELS: u32 = 480;
+const SIGNATURE_BYTES: u64 = 512;
+
+pub struct ProcessedMedia {
+    pub content: MediaContent,
+    pub thumbnail_jpeg: Vec<u8>,
+}
+
+pub enum MediaContent {
+    Photo { jpeg: Vec<u8> },
+    Video { mp4: TempPath, duration_sec: f64 },
+}
+
+pub struct MediaProcessor {
+    photo_pool: BlockingPool,
+    video_processor: VideoProcessor,
+}
+
+impl MediaProcessor {
+    pub fn new(config: &Config) -> Self {
+        Self { photo_pool: BlockingPool::new(2), video_processor: VideoProcessor::new(config) }
+    }
+
+    pub async fn check_video_support(&self) -> ApiResult<()> {
+        self.video_processor.check_programs().await
+    }
+
+    pub(super) async fn process_file(&self, file: TempPath) -> ApiResult<ProcessedMedia> {
+        let signature = read_signature(&file).await?;
+        if signature.is_empty() {
+            return Err(create_file_error("media_empty", "file is empty"));
+        }
+        match infer::get(&signature).map(|file_type| file_type.mime_type()) {
+            Some("image/jpeg" | "image/png" | "image/webp") => {
+                self.photo_pool.run_task(move || process_photo(&file)).await?
+            }
+            Some("video/mp4" | "video/quicktime" | "video/x-m4v") => {
+                self.video_processor.process_video(&file).await
+            }
+            Some("image/heif") => Err(create_file_error(
+                "media_heic",
+                "file is HEIC; convert it to JPEG, PNG or WebP",
+            )),
+            mime_type => {
+                let actual = mime_type.unwrap_or("an unknown type");
+                Err(create_file_error(
+                    "media_unsupported",
+                    format!("file must be JPEG, PNG, WebP, MP4 or MOV, got {actual}"),
+                ))
+            }
+        }
+    }
+}
+
+async fn read_signature(path: &Path) -> std::io::Result<Vec<u8>> {
+    let mut signature = Vec::new();
+    tokio::fs::File::open(path).await?.take(SIGNATURE_BYTES).read_to_end(&mut signature).await?;
+    Ok(signature)
+}

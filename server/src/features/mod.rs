@@ -1,0 +1,30 @@
+//! One module for each feature: its routes, request and response types, and queries.
+
+pub mod access_requests;
+pub mod account;
+pub mod analytics;
+pub mod arm_care;
+pub mod auth;
+pub mod drills;
+pub mod equipment;
+pub mod events;
+pub mod exports;
+pub mod feed;
+pub mod feedback;
+pub mod goals;
+pub mod health;
+pub mod high_fives;
+pub mod invites;
+pub mod leaderboard;
+pub mod media;
+pub mod notifications;
+pub mod pairing;
+pub mod plans;
+pub mod players;
+pub mod progress;
+pub mod reports;
+pub mod roster;
+pub mod roster_import;
+pub mod sessions;
+pub mod team;
+pub mod weekly_digest;

@@ -1,0 +1,88 @@
+use std::collections::HashSet;
+
+use axum::extract::rejection::BytesRejection;
+use bytes::Bytes;
+
+use super::MAX_FILE_BYTES;
+use super::matching::{find_matching_player, load_known_players, normalize_name};
+use super::parsing::parse_roster;
+use super::rows::{PreviewRow, RowError, RowErrorCode};
+use crate::http::extract::{Multipart, create_size_error, map_body_error, map_multipart_error};
+use crate::prelude::*;
+
+const SIZE_LIMIT_MESSAGE: &str = "a roster file must be at most 1 MiB";
+
+#[derive(ToSchema)]
+pub struct RosterUpload {
+    /// UTF-8 text with commas, semicolons or tabs. At most 1 MiB and 500 rows.
+    #[schema(value_type = String, format = Binary)]
+    file: Bytes,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct RosterPreview {
+    rows: Vec<PreviewRow>,
+}
+
+/// Read a roster file, without changing the team
+#[utoipa::path(post, path = "/roster/import/preview",
+    request_body(content = RosterUpload, content_type = "multipart/form-data"),
+    responses((status = 200, description = "The players", body = RosterPreview)))]
+pub async fn preview_roster_file(
+    State(state): State<AppState>,
+    caller: CurrentMembership,
+    multipart: Multipart,
+) -> ApiResult<Json<RosterPreview>> {
+    caller.require_coach()?;
+    build_preview(&state, caller.team.id, &receive_roster_upload(multipart).await?.file).await
+}
+
+/// Read rows that were pasted from a spreadsheet, without changing the team
+#[utoipa::path(post, path = "/roster/import/preview-text", request_body(content = String, content_type = "text/plain"),
+    responses((status = 200, description = "The players", body = RosterPreview)))]
+pub async fn preview_roster_text(
+    State(state): State<AppState>,
+    caller: CurrentMembership,
+    body: Result<Bytes, BytesRejection>,
+) -> ApiResult<Json<RosterPreview>> {
+    caller.require_coach()?;
+    let text = body.map_err(|rejection| {
+        map_body_error(rejection.status(), rejection.body_text(), SIZE_LIMIT_MESSAGE)
+    })?;
+    build_preview(&state, caller.team.id, &text).await
+}
+
+async fn receive_roster_upload(Multipart(mut multipart): Multipart) -> ApiResult<RosterUpload> {
+    let map_read_error = |error| map_multipart_error(error, SIZE_LIMIT_MESSAGE);
+    while let Some(field) = multipart.next_field().await.map_err(map_read_error)? {
+        if field.name() == Some("file") {
+            return Ok(RosterUpload { file: field.bytes().await.map_err(map_read_error)? });
+        }
+    }
+    Err(ApiError::invalid_field("file", "file is required"))
+}
+
+async fn build_preview(
+    state: &AppState,
+    team_id: Uuid,
+    bytes: &[u8],
+) -> ApiResult<Json<RosterPreview>> {
+    if bytes.len() > MAX_FILE_BYTES {
+        return Err(create_size_error(SIZE_LIMIT_MESSAGE));
+    }
+    let mut rows = parse_roster(bytes)?;
+    let players = load_known_players(&state.database, team_id).await?;
+    let mut seen_players = HashSet::new();
+    for row in rows.iter_mut().filter(|row| !row.display_name.is_empty()) {
+        let status = find_matching_player(&players, &row.display_name, row.jersey_number)
+            .map(|player| player.status);
+        row.is_on_roster = status == Some(MembershipStatus::Active);
+        let value = row.display_name.clone();
+        if status == Some(MembershipStatus::Removed) {
+            row.errors.push(RowError { code: RowErrorCode::PlayerRemoved, value });
+        } else if !seen_players.insert((normalize_name(&value), row.jersey_number)) {
+            row.errors.push(RowError { code: RowErrorCode::DuplicateRow, value });
+        }
+    }
+    Ok(Json(RosterPreview { rows }))
+}

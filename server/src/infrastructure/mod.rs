@@ -1,0 +1,10 @@
+pub mod blocking_pool;
+pub mod clock;
+pub mod database;
+pub mod event_bus;
+pub mod mailer;
+pub mod media_store;
+pub mod random_code;
+pub mod rate_limiter;
+pub mod secret_hasher;
+pub mod signer;
