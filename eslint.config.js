@@ -117,4 +117,9 @@ module.exports = defineConfig([
     files: ['**/*.config.js', 'dev/**/*.{js,cjs,mjs}'],
     languageOptions: { globals: globals.node },
   },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
+    files: ['dev/e2e/**/*.js'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

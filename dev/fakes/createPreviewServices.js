@@ -1,4 +1,4 @@
-import { getAdapter } from 'axios';
+import { AxiosHeaders, getAdapter } from 'axios';
 
 import { getTimeZone } from '../../mobile/src/services/timeZone';
 import { createFakeHttpAdapter } from '../../mobile/tests/fakes/fakeHttpAdapter';
@@ -27,12 +27,22 @@ function createPreviewLinks() {
 
 /** Creates the browser's `Services`, with the controls that the dev panel uses. */
 export function createPreviewServices({ apiBaseUrl }) {
+  let currentMembershipId;
+
+  /** Also records the membership that the app acts as, which test notifications go to. */
+  function sendRequest(config) {
+    currentMembershipId =
+      AxiosHeaders.from(config.headers).get('X-Membership-Id') ?? currentMembershipId;
+    return getAdapter('xhr')(config);
+  }
+
   const network = createPreviewNetwork();
-  const httpAdapter = createFakeHttpAdapter({ network, adapter: getAdapter('xhr') });
+  const httpAdapter = createFakeHttpAdapter({ network, adapter: sendRequest });
   const fileStore = createPreviewFileStore();
   const keyValueStorage = createPreviewKeyValueStorage({
     fileRestoration: fileStore.restoreFiles(),
   });
+  const secureStorage = createFakeSecureStorage(keyValueStorage);
 
   return {
     apiBaseUrl,
@@ -43,7 +53,7 @@ export function createPreviewServices({ apiBaseUrl }) {
     }),
     generateId: () => crypto.randomUUID(),
     getTimeZone,
-    secureStorage: createFakeSecureStorage(keyValueStorage),
+    secureStorage,
     keyValueStorage,
     network,
     links: createPreviewLinks(),
@@ -52,7 +62,11 @@ export function createPreviewServices({ apiBaseUrl }) {
     fileStore,
     uploader: createFakeUploader({ httpAdapter, readFile: fileStore.readFile }),
     sharing: createFakeSharing({ httpAdapter, onShare: downloadShare }),
-    push: createPreviewPushService(),
+    push: createPreviewPushService({
+      apiBaseUrl,
+      getToken: secureStorage.getToken,
+      getMembershipId: () => currentMembershipId,
+    }),
     DatePicker: PreviewDatePicker,
     VideoPlayer: createPreviewVideoPlayer({ httpAdapter }),
     // A page can neither clear the browser's image cache nor play haptics.

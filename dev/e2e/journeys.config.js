@@ -1,0 +1,3 @@
+import { createPlaywrightConfig } from './support/createPlaywrightConfig.js';
+
+export default createPlaywrightConfig({ testDir: './journeys' });

@@ -1,0 +1,16 @@
+import { createPlaywrightConfig } from './support/createPlaywrightConfig.js';
+
+export default createPlaywrightConfig({
+  testDir: './screenshots',
+  testMatch: '*.js',
+  reporter: [['list'], ['./support/ContactSheetReporter.js']],
+  projects: [
+    { name: 'dark', use: { colorScheme: 'dark' } },
+    { name: 'light', use: { colorScheme: 'light' } },
+    {
+      name: 'narrow',
+      grep: /@narrow/,
+      use: { colorScheme: 'dark', viewport: { width: 320, height: 693 }, hasLongNames: true },
+    },
+  ],
+});

@@ -1,0 +1,48 @@
+import { createApiRoutes } from './apiRoutes.js';
+
+/** Points the preview in `page` at a backend. `settings` are those of dev/preview/settings.js. */
+export async function configurePreview(page, settings) {
+  await page.addInitScript((value) => {
+    window.previewSettings = value;
+  }, settings);
+  // A development bundle opens Metro's sockets, which the static server does not have.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {});
+}
+
+/** Makes `page` a phone's screen, and returns its controls. */
+export async function createDevice(page, { apiBaseUrl }) {
+  await configurePreview(page, { apiBaseUrl, isDeviceOnly: true });
+  const apiRoutes = createApiRoutes(page, { apiBaseUrl });
+
+  async function loadApp(url) {
+    await page.goto(url);
+    await page.locator('.system-bars').waitFor();
+    await apiRoutes.waitForIdle();
+  }
+
+  /** Starts the app for the first time: signed in as the user of `member`, opened by `link`. */
+  async function launchApp({ member, link } = {}) {
+    if (member) {
+      // Any document of the preview's origin gives access to its storage.
+      await page.goto('/metadata.json');
+      await page.evaluate((token) => localStorage.setItem('device:token', token), member.token);
+    }
+    await loadApp(link ? `/?${new URLSearchParams({ link })}` : '/');
+  }
+
+  return {
+    page,
+    ...apiRoutes,
+    launchApp,
+    restartApp: () => loadApp('/'),
+    setAirplaneMode: (isOn) =>
+      page.evaluate((isOnline) => window.previewServices.network.setOnline(isOnline), !isOn),
+    setPermissionDenied: (isDenied) =>
+      page.evaluate(
+        (value) => window.previewServices.mediaPicker.setPermissionDenied(value),
+        isDenied,
+      ),
+    emitTestNotification: () =>
+      page.evaluate(() => window.previewServices.push.emitTestNotification()),
+  };
+}

@@ -1,0 +1,49 @@
+import sirv from 'sirv';
+
+import { buildExpoCommand } from '../../harness/expo.js';
+import { startHttpServer } from '../../harness/httpServer.js';
+import { DEV_DIRECTORY } from '../../harness/paths.cjs';
+import { runProcess } from '../../harness/processes.js';
+import { createScope } from '../../harness/scope.js';
+import { createTemporaryDirectory } from '../../harness/temporaryDirectory.js';
+import { createDemoTemplate } from './demoBackend.js';
+
+/**
+ * Serves a development bundle, which keeps React's warnings. It is exported once, so that a file
+ * saved during the run reloads no page.
+ */
+async function servePreview(scope) {
+  const outputDirectory = await createTemporaryDirectory(scope);
+  await runProcess(
+    scope,
+    buildExpoCommand({
+      args: [
+        'export',
+        '--platform',
+        'web',
+        '--dev',
+        '--no-minify',
+        '--output-dir',
+        outputDirectory,
+      ],
+      cwd: DEV_DIRECTORY,
+    }),
+  );
+  return startHttpServer(scope, { handleRequest: sirv(outputDirectory, { single: true }) });
+}
+
+export default async function setUpRun() {
+  const scope = createScope();
+  const results = await Promise.allSettled([servePreview(scope), createDemoTemplate(scope)]);
+  const failure = results.find(({ status }) => status === 'rejected');
+  if (failure) {
+    await scope.close();
+    throw failure.reason;
+  }
+
+  // Playwright passes values to its workers through the environment.
+  const [previewUrl, demoTemplate] = results.map(({ value }) => value);
+  process.env.E2E_PREVIEW_URL = previewUrl;
+  process.env.E2E_DEMO_TEMPLATE = JSON.stringify(demoTemplate);
+  return scope.close;
+}

@@ -1,0 +1,37 @@
+import path from 'node:path';
+
+import { SERVER_DIRECTORY } from './paths.cjs';
+import { runProcess, startProcess } from './processes.js';
+
+function getServerBinary() {
+  const { SERVER_BINARY, CARGO_TARGET_DIR = 'target' } = process.env;
+  return SERVER_BINARY ?? path.resolve(SERVER_DIRECTORY, CARGO_TARGET_DIR, 'debug/cagework-server');
+}
+
+/** Builds the debug binary with its progress shown, unless `SERVER_BINARY` names another. */
+export async function buildServer(scope) {
+  if (process.env.SERVER_BINARY) return;
+  await runProcess(scope, {
+    command: 'cargo',
+    args: ['build', '--bin', 'cagework-server'],
+    cwd: SERVER_DIRECTORY,
+    onLine: console.error,
+  });
+}
+
+export function runServerCommand(scope, { database, args }) {
+  const env = { DATABASE_URL: database.url, RUST_LOG: 'error' };
+  return runProcess(scope, { command: getServerBinary(), args, env });
+}
+
+/** Starts `cagework-server serve` with the settings in `env`, and resolves once it listens. */
+export async function startServer(scope, { env, onLine }) {
+  const server = await startProcess(scope, {
+    command: getServerBinary(),
+    args: ['serve'],
+    env: { RUST_LOG: `${process.env.RUST_LOG ?? 'warn'},cagework_server::server=info`, ...env },
+    onLine,
+  });
+  await server.waitForOutput('"message":"listening"');
+  return server;
+}
