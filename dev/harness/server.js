@@ -4,8 +4,8 @@ import { SERVER_DIRECTORY } from './paths.cjs';
 import { runProcess, startProcess } from './processes.js';
 
 function getServerBinary() {
-  const { SERVER_BINARY, CARGO_TARGET_DIR = 'target' } = process.env;
-  return SERVER_BINARY ?? path.resolve(SERVER_DIRECTORY, CARGO_TARGET_DIR, 'debug/cagework-server');
+  const targetDirectory = path.resolve(SERVER_DIRECTORY, process.env.CARGO_TARGET_DIR ?? 'target');
+  return process.env.SERVER_BINARY || path.join(targetDirectory, 'debug/cagework-server');
 }
 
 /** Builds the debug binary with its progress shown, unless `SERVER_BINARY` names another. */

@@ -10,7 +10,7 @@ function buildGoals({ members, now }) {
       title: 'Road to the tournament',
       scope: 'team',
       type: 'reps',
-      targetReps: 15_000,
+      targetReps: 18_000,
       ...getDayRange(now, -18, 12),
     },
     {
@@ -43,7 +43,7 @@ function buildGoals({ members, now }) {
       scope: 'team',
       type: 'category',
       category: 'fielding',
-      targetReps: 1000,
+      targetReps: 1500,
       ...getDayRange(now, -16, 4),
     },
     {
@@ -79,10 +79,10 @@ function buildGoals({ members, now }) {
       ...getDayRange(now, -50, -21),
     },
     {
-      title: 'First 5,000',
+      title: 'First 12,000',
       scope: 'team',
       type: 'reps',
-      targetReps: 5000,
+      targetReps: 12_000,
       ...getDayRange(now, -83, -56),
     },
   ];

@@ -3,7 +3,7 @@ import { DEMO_USERS } from './demoUsers.js';
 // Name, jersey number, position, throwing hand, age in months, guardian, training rate, ability.
 const ROWS = [
   [DEMO_USERS.player.displayName, 7, 'Shortstop', 'R', 172, 'Elena Alvarez', 1, 1],
-  ['Jordan Pike', 22, 'Pitcher', 'R', 174, 'Renee Pike', 0.85, 0.9],
+  ['Jordan Pike', 22, 'Pitcher', 'R', 174, 'Renee Pike', 0.6, 0.9],
   ['Eli Nakamura', 3, 'Second base', 'R', 166, 'Ken Nakamura', 0.85, 0.6],
   ['Sam Okafor', 11, 'Center field', 'L', 170, 'Ada Okafor', 0.7, 0.8],
   ['Owen Brandt', 18, 'Right field', 'R', 169, 'Marcus Brandt', 0.6, 0.6],

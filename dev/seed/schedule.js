@@ -40,7 +40,7 @@ const JORDAN_RECENT_THROWS = {
 };
 
 /** In days ago. They leave a current streak of 12 and a best streak of 31. */
-const MATEO_REST_DAYS = [12, 19, 51, 58, 66, 73, 80];
+const MATEO_REST_DAYS = [12, 18, 50, 65, 78];
 
 /** Throwing repeats weekly, so the only arm-care flags are Jordan's and an old one of Luis's. */
 function listThrowingExercises({ key, profile }, { daysAgo, weekday }) {

@@ -34,6 +34,8 @@ export async function seedDemoTeam(scope, backend) {
   const { swingVideo } = await seedMedia(scope, { members, drills, sessions });
   await seedFeedback({ members, sessions, swingVideo });
   await seedReport({ members, sessions });
+  // Nico has no account, so his nudge notifies the demo parent.
+  await members.coach.api.post(`/players/${members.nico.id}/nudge`);
 
   await waitForQueuedJobs(backend.database);
   // The seed's own sign-ins must not count against the test logins.

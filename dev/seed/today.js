@@ -10,7 +10,7 @@ const SESSIONS = {
     minutesAgo: 230,
     playerKey: 'mateo',
     drillName: 'Ground balls',
-    reps: 45,
+    reps: 75,
     highFiveSenderKeys: ['parent'],
   },
   calebBlocking: {
