@@ -1,6 +1,6 @@
 use std::collections::{BTreeMap, HashSet};
 
-use super::matching::{find_matching_player, load_known_players};
+use super::matching::{PlayerKey, find_matching_player, load_known_players};
 use crate::features::invites::issuing::{InviteDraft, count_team_invite, issue_invite};
 use crate::features::invites::queries::{load_invite_players, select_outstanding_invites};
 use crate::features::roster::links::load_parent_links;
@@ -57,7 +57,8 @@ pub async fn import_roster(
     let mut planner = InvitePlanner::load_for_team(&transaction, caller.team.id).await?;
 
     for row in body.rows {
-        if let Some(player) = find_matching_player(&players, &row.display_name, row.jersey_number) {
+        let key = PlayerKey::new(&row.display_name, row.jersey_number);
+        if let Some(player) = find_matching_player(&players, &key) {
             planner.add_row(player, row);
             continue;
         }

@@ -16,27 +16,35 @@ pub async fn load_known_players(
         .await?)
 }
 
-/// Namesakes with different jersey numbers are different players, so that a parent is never
-/// linked to another family's child.
 pub fn find_matching_player<'a>(
     players: &'a [membership::Model],
-    display_name: &str,
-    jersey_number: Option<i32>,
+    key: &PlayerKey,
 ) -> Option<&'a membership::Model> {
-    let name = normalize_name(display_name);
     players
         .iter()
         .filter(|player| {
-            player
-                .jersey_number
-                .zip(jersey_number)
-                .is_none_or(|(stored, imported)| stored == imported)
+            PlayerKey::new(&player.display_name, player.jersey_number).is_same_player(key)
         })
-        .filter(|player| normalize_name(&player.display_name) == name)
-        .min_by_key(|player| player.jersey_number != jersey_number)
+        .min_by_key(|player| player.jersey_number != key.jersey_number)
 }
 
-/// Ignores case, spaces and punctuation.
-pub fn normalize_name(name: &str) -> String {
-    name.to_lowercase().replace(|character: char| !character.is_alphanumeric(), "")
+pub struct PlayerKey {
+    /// Lowercase, without spaces and punctuation.
+    name: String,
+    jersey_number: Option<i32>,
+}
+
+impl PlayerKey {
+    pub fn new(display_name: &str, jersey_number: Option<i32>) -> Self {
+        let mut name = display_name.to_lowercase();
+        name.retain(char::is_alphanumeric);
+        Self { name, jersey_number }
+    }
+
+    /// Namesakes with different jersey numbers are different players, so that a parent is never
+    /// linked to another family's child.
+    pub fn is_same_player(&self, other: &Self) -> bool {
+        let numbers = self.jersey_number.zip(other.jersey_number);
+        self.name == other.name && numbers.is_none_or(|(first, second)| first == second)
+    }
 }

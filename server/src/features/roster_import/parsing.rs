@@ -11,15 +11,24 @@ const DELIMITERS: [u8; 3] = [b',', b';', b'\t'];
 /// The first bytes of ZIP (xlsx, ods, Numbers) and of OLE (xls).
 const WORKBOOK_SIGNATURES: [&[u8]; 2] = [b"PK\x03\x04", b"\xD0\xCF\x11\xE0"];
 
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct RosterPreview {
+    pub rows: Vec<PreviewRow>,
+    /// The text of each row that was read as no player: titles, footers and staff.
+    skipped_rows: Vec<String>,
+}
+
 struct Table {
+    delimiter: u8,
     columns: Vec<Option<RosterColumn>>,
+    header_index: usize,
     records: Vec<Vec<String>>,
 }
 
-pub fn parse_roster(bytes: &[u8]) -> ApiResult<Vec<PreviewRow>> {
+pub fn parse_roster(bytes: &[u8]) -> ApiResult<RosterPreview> {
     let text = decode_text(bytes)?;
-    let tables =
-        DELIMITERS.into_iter().filter_map(|delimiter| find_table(read_records(&text, delimiter)));
+    let tables = DELIMITERS.into_iter().filter_map(|delimiter| find_table(&text, delimiter));
     let table =
         tables.max_by_key(|table| count_known_columns(&table.columns)).ok_or_else(|| {
             create_file_error(
@@ -27,20 +36,44 @@ pub fn parse_roster(bytes: &[u8]) -> ApiResult<Vec<PreviewRow>> {
                 "file has no name column; add a header row with Name, or with First and Last",
             )
         })?;
-
-    let rows = table
-        .records
-        .iter()
-        .filter_map(|record| read_player_row(&table.columns, record))
-        .collect_vec();
-    match rows.len() {
+    require_closed_quotes(&text, table.delimiter)?;
+    let preview = read_table(&table);
+    match preview.rows.len() {
         0 => Err(create_file_error("roster_empty", "file has no player below its header row")),
-        1..=MAX_ROW_COUNT => Ok(rows),
+        1..=MAX_ROW_COUNT => Ok(preview),
         row_count => Err(create_file_error(
             "roster_too_long",
             format!("file must have at most {MAX_ROW_COUNT} rows, got {row_count}"),
         )),
     }
+}
+
+/// Every record that is neither empty nor the header is either a row or a skipped row.
+fn read_table(table: &Table) -> RosterPreview {
+    let mut preview = RosterPreview { rows: Vec::new(), skipped_rows: Vec::new() };
+    for (index, record) in table.records.iter().enumerate() {
+        let text = record.iter().filter(|cell| !cell.is_empty()).join(", ");
+        if text.is_empty() || *record == table.records[table.header_index] {
+            continue;
+        }
+        match read_player_row(&table.columns, record) {
+            Some(row) if index > table.header_index => preview.rows.push(row),
+            _ => preview.skipped_rows.push(text),
+        }
+    }
+    preview
+}
+
+/// The reader puts the rest of the file into a cell whose quote never closes, so a line that is
+/// appended to such a file adds no record.
+fn require_closed_quotes(text: &str, delimiter: u8) -> ApiResult<()> {
+    let record_count = read_records(text, delimiter).len();
+    if read_records(&format!("{text}\n."), delimiter).len() > record_count {
+        return Ok(());
+    }
+    let message =
+        format!("row {record_count} has a quotation mark that is never closed; remove it");
+    Err(create_file_error("roster_unclosed_quote", message))
 }
 
 fn decode_text(bytes: &[u8]) -> ApiResult<String> {
@@ -75,7 +108,8 @@ fn clean_cell(cell: &str) -> String {
 
 /// The header is the record that has a name column and the most known columns. Title rows come
 /// before it, and printed rosters repeat it.
-fn find_table(records: Vec<Vec<String>>) -> Option<Table> {
+fn find_table(text: &str, delimiter: u8) -> Option<Table> {
+    let records = read_records(text, delimiter);
     let classify_record =
         |record: &Vec<String>| record.iter().map(|cell| classify_header(cell)).collect_vec();
     let (header_index, columns) = records
@@ -85,16 +119,12 @@ fn find_table(records: Vec<Vec<String>>) -> Option<Table> {
         .filter(|(_, columns)| has_name_column(columns))
         .rev()
         .max_by_key(|(_, columns)| count_known_columns(columns))?;
-    let header = records[header_index].clone();
-    let records =
-        records.into_iter().skip(header_index).filter(|record| *record != header).collect();
-    Some(Table { columns, records })
+    Some(Table { delimiter, columns, header_index, records })
 }
 
 fn has_name_column(columns: &[Option<RosterColumn>]) -> bool {
-    columns
-        .iter()
-        .any(|column| matches!(column, Some(RosterColumn::FullName | RosterColumn::FirstName)))
+    use RosterColumn::{FirstName, FullName, LastName};
+    columns.iter().any(|column| matches!(column, Some(FullName | FirstName | LastName)))
 }
 
 fn count_known_columns(columns: &[Option<RosterColumn>]) -> usize {

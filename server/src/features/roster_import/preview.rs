@@ -1,12 +1,10 @@
-use std::collections::HashSet;
-
 use axum::extract::rejection::BytesRejection;
 use bytes::Bytes;
 
 use super::MAX_FILE_BYTES;
-use super::matching::{find_matching_player, load_known_players, normalize_name};
-use super::parsing::parse_roster;
-use super::rows::{PreviewRow, RowError, RowErrorCode};
+use super::matching::{PlayerKey, find_matching_player, load_known_players};
+use super::parsing::{RosterPreview, parse_roster};
+use super::rows::{RowError, RowErrorCode};
 use crate::http::extract::{Multipart, create_size_error, map_body_error, map_multipart_error};
 use crate::prelude::*;
 
@@ -17,11 +15,6 @@ pub struct RosterUpload {
     /// UTF-8 text with commas, semicolons or tabs. At most 1 MiB and 500 rows.
     #[schema(value_type = String, format = Binary)]
     file: Bytes,
-}
-
-#[derive(Serialize, ToSchema)]
-pub struct RosterPreview {
-    rows: Vec<PreviewRow>,
 }
 
 /// Read a roster file, without changing the team
@@ -70,19 +63,20 @@ async fn build_preview(
     if bytes.len() > MAX_FILE_BYTES {
         return Err(create_size_error(SIZE_LIMIT_MESSAGE));
     }
-    let mut rows = parse_roster(bytes)?;
+    let mut preview = parse_roster(bytes)?;
     let players = load_known_players(&state.database, team_id).await?;
-    let mut seen_players = HashSet::new();
-    for row in rows.iter_mut().filter(|row| !row.display_name.is_empty()) {
-        let status = find_matching_player(&players, &row.display_name, row.jersey_number)
-            .map(|player| player.status);
+    let mut earlier_keys: Vec<PlayerKey> = Vec::new();
+    for row in preview.rows.iter_mut().filter(|row| !row.display_name.is_empty()) {
+        let key = PlayerKey::new(&row.display_name, row.jersey_number);
+        let status = find_matching_player(&players, &key).map(|player| player.status);
         row.is_on_roster = status == Some(MembershipStatus::Active);
         let value = row.display_name.clone();
         if status == Some(MembershipStatus::Removed) {
             row.errors.push(RowError { code: RowErrorCode::PlayerRemoved, value });
-        } else if !seen_players.insert((normalize_name(&value), row.jersey_number)) {
+        } else if earlier_keys.iter().any(|earlier_key| earlier_key.is_same_player(&key)) {
             row.errors.push(RowError { code: RowErrorCode::DuplicateRow, value });
         }
+        earlier_keys.push(key);
     }
-    Ok(Json(RosterPreview { rows }))
+    Ok(Json(preview))
 }

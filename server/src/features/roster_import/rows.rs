@@ -1,28 +1,18 @@
 //! Reads one record of a roster as a player, with its problems.
 
+use unicode_normalization::UnicodeNormalization;
+
 use super::columns::RosterColumn;
 use crate::http::fields::EmailAddress;
 use crate::prelude::*;
 
 const MAX_NAME_LENGTH: usize = 80;
 const EMPTY_MARKERS: [&str; 8] = ["-", "–", "—", "n/a", "#n/a", "none", "null", "tbd"];
-const FOOTER_WORDS: [&str; 14] = [
-    "total",
-    "totals",
-    "subtotal",
-    "sum",
-    "average",
-    "glossary",
-    "exported",
-    "generated",
-    "printed",
-    "updated",
-    "report",
-    "roster",
-    "players",
-    "confidential",
-];
-const STAFF_WORDS: [&str; 7] = ["non", "coach", "manager", "staff", "parent", "admin", "volunteer"];
+/// A footer consists of these words alone, so that a player named Kevin Sum is none.
+const FOOTER_WORDS: &str = "total totals subtotal grand sum average averages count glossary team \
+    roster player players rows page end of report confidential";
+const EXPORT_NOTE_WORDS: [&str; 5] = ["exported", "generated", "printed", "updated", "downloaded"];
+const STAFF_WORDS: [&str; 6] = ["coach", "manager", "staff", "parent", "admin", "volunteer"];
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -121,16 +111,28 @@ fn is_empty_cell(cell: &str) -> bool {
 }
 
 fn is_footer_text(name: &str, jersey_number: Option<i32>) -> bool {
-    let has_footer_word = name
-        .to_lowercase()
-        .split(|character: char| !character.is_alphabetic())
-        .any(|word| FOOTER_WORDS.contains(&word));
-    let is_not_a_name = name.contains(':') || !name.starts_with(char::is_alphabetic);
-    has_footer_word || (is_not_a_name && jersey_number.is_none())
+    let words = split_words(name);
+    if words.is_empty() {
+        return jersey_number.is_none();
+    }
+    let is_note =
+        name.contains(':') || words.iter().any(|word| EXPORT_NOTE_WORDS.contains(&word.as_str()));
+    words.iter().all(|word| FOOTER_WORDS.split(' ').contains(word.as_str()))
+        || (is_note && jersey_number.is_none())
 }
 
+/// "Non-Player" and "Team Manager" are staff; "Player/Manager" and "Non-pitcher" are players.
 fn is_staff_type(cell: &str) -> bool {
-    STAFF_WORDS.iter().any(|word| cell.to_lowercase().contains(word))
+    let member_type = split_words(cell).concat();
+    if member_type.contains("player") {
+        return member_type.contains("nonplayer");
+    }
+    STAFF_WORDS.iter().any(|word| member_type.contains(word))
+}
+
+fn split_words(text: &str) -> Vec<String> {
+    let words = text.split(|character: char| !character.is_alphabetic());
+    words.filter(|word| !word.is_empty()).map(str::to_lowercase).collect()
 }
 
 /// Turns "Lee, Kai" into "Kai Lee", and appends a separate last name that the name lacks.
@@ -152,6 +154,7 @@ fn complete_name(name: &str, last_name: Option<&str>) -> String {
 
 /// Accepts `7`, `#7`, `07`, and the `'7` and `7.0` of spreadsheets.
 fn parse_jersey_number(cell: &str) -> Option<i32> {
+    let cell: String = cell.nfkc().collect();
     let number: f64 = cell.trim_start_matches(['#', '\'', ' ']).replace(',', ".").parse().ok()?;
     (number.fract() == 0.0 && (0.0..=999.0).contains(&number)).then_some(number as i32)
 }
