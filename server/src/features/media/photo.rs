@@ -3,7 +3,10 @@ use std::path::Path;
 
 use anyhow::Context;
 use image::codecs::jpeg::JpegEncoder;
-use image::{DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader};
+use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader};
+use zune_jpeg::JpegDecoder;
+use zune_jpeg::zune_core::bytestream::ZCursor;
+use zune_jpeg::zune_core::options::DecoderOptions;
 
 use super::create_file_error;
 use super::processor::{MediaContent, ProcessedMedia, THUMBNAIL_EDGE_PIXELS};
@@ -11,10 +14,10 @@ use crate::error::{ApiError, ApiResult};
 
 const MAX_PHOTO_BYTES: u64 = 20 * 1024 * 1024;
 const MAX_PIXEL_COUNT: u64 = 64_000_000;
+/// 8-bit RGBA at the pixel limit. A 16-bit PNG reaches it with fewer pixels.
+const MAX_DECODED_BYTES: u64 = 4 * MAX_PIXEL_COUNT;
 const MAX_STORED_EDGE_PIXELS: u32 = 4096;
 const JPEG_QUALITY: u8 = 85;
-const JPEG_START_OF_SCAN: [u8; 2] = [0xFF, 0xDA];
-const JPEG_END_OF_IMAGE: [u8; 2] = [0xFF, 0xD9];
 
 /// Re-encodes the photo upright, which drops all of its metadata, the location included.
 pub fn process_photo(path: &Path) -> ApiResult<ProcessedMedia> {
@@ -33,16 +36,19 @@ pub fn process_photo(path: &Path) -> ApiResult<ProcessedMedia> {
 
 fn decode_upright(bytes: &[u8]) -> ApiResult<DynamicImage> {
     let reader = ImageReader::new(Cursor::new(bytes)).with_guessed_format()?;
-    if reader.format() == Some(ImageFormat::Jpeg) && is_jpeg_truncated(bytes) {
-        return Err(create_file_error("media_damaged", "file is a truncated JPEG"));
-    }
+    let is_jpeg = reader.format() == Some(ImageFormat::Jpeg);
     let mut decoder = reader.into_decoder().map_err(map_decoding_error)?;
     let (width, height) = decoder.dimensions();
-    if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT {
+    if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT
+        || decoder.total_bytes() > MAX_DECODED_BYTES
+    {
         return Err(create_file_error(
             "photo_too_large",
-            format!("a photo must be at most 64 megapixels, got {width}x{height}"),
+            format!("a photo must be at most 64 megapixels of 8-bit color, got {width}x{height}"),
         ));
+    }
+    if is_jpeg {
+        require_complete_jpeg(bytes)?;
     }
     let orientation = decoder.orientation().map_err(map_decoding_error)?;
     let mut photo = DynamicImage::from_decoder(decoder).map_err(map_decoding_error)?;
@@ -50,22 +56,16 @@ fn decode_upright(bytes: &[u8]) -> ApiResult<DynamicImage> {
     Ok(photo.into_rgb8().into())
 }
 
-/// The JPEG decoder fills missing rows with gray instead of failing.
-fn is_jpeg_truncated(bytes: &[u8]) -> bool {
-    let find_last = |marker: [u8; 2]| bytes.windows(2).rposition(|window| window == marker);
-    find_last(JPEG_END_OF_IMAGE) < find_first_scan(bytes).or(find_last(JPEG_START_OF_SCAN))
-}
-
-/// Skips the header segments, because the EXIF segment can hold a complete JPEG thumbnail.
-fn find_first_scan(bytes: &[u8]) -> Option<usize> {
-    let mut offset = 2;
-    loop {
-        let [prefix, marker, length_high, length_low] = *bytes.get(offset..)?.first_chunk()?;
-        if [prefix, marker] == JPEG_START_OF_SCAN {
-            return Some(offset);
-        }
-        offset += 2 + usize::from(u16::from_be_bytes([length_high, length_low]));
-    }
+/// `image` fills a truncated JPEG's missing rows with gray. Its decoder's incremental mode reports
+/// them, and unlike strict mode it accepts the padding that some cameras write between segments.
+fn require_complete_jpeg(bytes: &[u8]) -> ApiResult<()> {
+    let options = DecoderOptions::default()
+        .set_strict_mode(false)
+        .set_max_width(usize::MAX)
+        .set_max_height(usize::MAX);
+    let mut decoder = JpegDecoder::new_with_options(ZCursor::new(bytes), options);
+    decoder.set_incremental_mode(true);
+    decoder.decode().map(drop).map_err(map_decoding_error)
 }
 
 fn shrink_to_fit(photo: DynamicImage, max_edge_pixels: u32) -> DynamicImage {
@@ -83,6 +83,6 @@ fn encode_jpeg(photo: &DynamicImage) -> anyhow::Result<Vec<u8>> {
     Ok(jpeg)
 }
 
-fn map_decoding_error(error: ImageError) -> ApiError {
+fn map_decoding_error(error: impl std::error::Error) -> ApiError {
     create_file_error("media_damaged", format!("file is truncated or damaged: {error}"))
 }

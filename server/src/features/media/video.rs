@@ -81,10 +81,7 @@ impl VideoProcessor {
         let duration_sec: f64 =
             duration.and_then(|text| text.parse().ok()).ok_or_else(create_damaged_error)?;
         if duration_sec > MAX_DURATION_SEC {
-            return Err(create_file_error(
-                "video_too_long",
-                format!("a video must be at most 60 s long, got {duration_sec:.1} s"),
-            ));
+            return Err(create_file_error("video_too_long", "a video must be at most 60 s long"));
         }
         let thumbnail_jpeg = self.extract_poster(&mp4).await?;
         Ok(ProcessedMedia { content: MediaContent::Video { mp4, duration_sec }, thumbnail_jpeg })
@@ -110,6 +107,8 @@ impl VideoProcessor {
             .arg(input)
             .args(["-map", "0:v:0", "-map", "0:a:0?", "-c:v", "copy", "-c:a", "aac"])
             .args(["-map_metadata", "-1", "-map_chapters", "-1"])
+            // Stops just past the limit, so that a long video is rejected quickly.
+            .args(["-t", &(MAX_DURATION_SEC + 1.0).to_string()])
             .args(["-movflags", "+faststart", "-f", "mp4"])
             .arg(output);
         run_command(&mut command).await.map(drop)
