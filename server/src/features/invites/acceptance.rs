@@ -59,7 +59,8 @@ pub async fn accept_invite(
     }
 
     let transaction = begin_roster_change(&state, team.id).await?;
-    let invite = invite::Entity::find_by_id(invite.id)
+    let invite = invite::Entity::find()
+        .filter(invite::Column::Code.eq(invite.code))
         .one(&transaction)
         .await?
         .ok_or_else(create_code_error)?;

@@ -63,13 +63,35 @@ pub async fn prepare_delivery(
     })
 }
 
+/// Revokes the pending invites with which `member` could take their role back after losing it.
+/// A player invite to the same address stays, because it can be a sibling's.
+pub async fn revoke_role_invites(
+    transaction: &DatabaseTransaction,
+    member: &membership::Model,
+) -> ApiResult<()> {
+    let user = member.find_related(user::Entity).one(transaction).await?;
+    let Some(user) = user.filter(|_| member.role != Role::Player) else { return Ok(()) };
+    let grants_role = Condition::all()
+        .add(invite::Column::TeamId.eq(member.team_id))
+        .add(invite::Column::Email.eq(user.email))
+        .add(invite::Column::Role.eq(member.role));
+    revoke_invites_where(transaction, grants_role).await
+}
+
 pub async fn revoke_player_invites(
     transaction: &DatabaseTransaction,
     player_id: Uuid,
 ) -> ApiResult<()> {
+    revoke_invites_where(transaction, invite::Column::PlayerId.eq(player_id).into()).await
+}
+
+async fn revoke_invites_where(
+    transaction: &DatabaseTransaction,
+    invite_filter: Condition,
+) -> ApiResult<()> {
     invite::Entity::update_many()
         .set(invite::ActiveModel { status: Set(InviteStatus::Revoked), ..Default::default() })
-        .filter(invite::Column::PlayerId.eq(player_id))
+        .filter(invite_filter)
         .filter(invite::Column::Status.eq(InviteStatus::Pending))
         .exec(transaction)
         .await?;

@@ -57,6 +57,7 @@ pub async fn erase_membership(
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
     anonymize_sessions(transaction, member.id, now).await?;
+    clear_goal_titles(transaction, member.id).await?;
     delete_personal_rows(transaction, member.id).await?;
     let erased_member = membership::ActiveModel {
         user_id: Set(None),
@@ -106,6 +107,20 @@ async fn anonymize_sessions(
     session::Entity::update_many()
         .set(cleared_details)
         .filter(is_own_session)
+        .exec(transaction)
+        .await?;
+    Ok(())
+}
+
+/// The title of a player goal or a head-to-head commonly names its players.
+async fn clear_goal_titles(transaction: &DatabaseTransaction, player_id: Uuid) -> ApiResult<()> {
+    let goal_ids = goal_participant::Entity::find()
+        .select_only()
+        .column(goal_participant::Column::GoalId)
+        .filter(goal_participant::Column::PlayerId.eq(player_id));
+    goal::Entity::update_many()
+        .set(goal::ActiveModel { title: Set(None), ..Default::default() })
+        .filter(goal::Column::Id.in_subquery(goal_ids.into_query()))
         .exec(transaction)
         .await?;
     Ok(())

@@ -2,7 +2,7 @@ use super::links::{find_linked_player_ids, find_parent_ids, load_parent_links};
 use super::queries::{find_member, load_membership, select_active_members};
 use super::types::Membership;
 use crate::entities::membership::Column;
-use crate::features::invites::issuing::revoke_player_invites;
+use crate::features::invites::issuing::{revoke_player_invites, revoke_role_invites};
 use crate::features::pairing::revoke_pairings;
 use crate::features::team::begin_roster_change;
 use crate::prelude::*;
@@ -80,6 +80,7 @@ pub async fn remove_membership(
     member: &membership::Model,
 ) -> ApiResult<()> {
     set_membership_status(transaction, member.id, MembershipStatus::Removed).await?;
+    revoke_role_invites(transaction, member).await?;
     revoke_player_access(transaction, member).await
 }
 

@@ -3,6 +3,7 @@ use super::queries::{find_active_member, select_members};
 use super::removal::{
     remove_membership, require_other_admin, revoke_player_access, set_membership_status,
 };
+use crate::features::invites::issuing::revoke_role_invites;
 use crate::features::team::begin_roster_change;
 use crate::prelude::*;
 
@@ -71,6 +72,7 @@ pub async fn change_role(
         ApiError::rejected_field("duplicate_role", "role", message).if_unique_violation(error)
     })?;
 
+    revoke_role_invites(transaction, &member).await?;
     revoke_player_access(transaction, &member).await?;
     delete_parent_links(transaction, member.id).await?;
     // The old role's notifications can describe data that the new role may not see.

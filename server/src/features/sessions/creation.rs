@@ -70,10 +70,7 @@ async fn is_repeated_request(
     match session::Entity::find_by_id(id).one(transaction).await? {
         Some(stored) if stored.player_id == player.id => Ok(true),
         Some(stored) if stored.team_id != player.team_id => Err(ApiError::not_found("session")),
-        Some(_) => Err(ApiError::conflict(
-            "id_conflict",
-            format!("id {id} belongs to another player's session"),
-        )),
+        Some(_) => Err(create_id_conflict(id)),
         None if is_deleted(transaction, player.team_id, id).await? => {
             Err(ApiError::gone("session_deleted", format!("session {id} was deleted")))
         }
@@ -124,6 +121,13 @@ async fn insert_session(
         time_zone: Set(time_zone),
         created_at: Set(caller.now),
     };
-    session::Entity::insert(session).exec_without_returning(transaction).await?;
+    session::Entity::insert(session)
+        .exec_without_returning(transaction)
+        .await
+        .map_err(|error| create_id_conflict(body.id).if_unique_violation(error))?;
     Ok(())
+}
+
+fn create_id_conflict(id: Uuid) -> ApiError {
+    ApiError::conflict("id_conflict", format!("id {id} belongs to another player's session"))
 }
