@@ -1,1 +1,4 @@
+//! Tests of the HTTP API against PostgreSQL. See `support` for the test application.
 
+mod authorization;
+mod support;
