@@ -1,0 +1,16 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** A `Pressable` that has a role, and dims while it is pressed or disabled. */
+export function Touchable({ role = 'button', label, disabled, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.5 } });
