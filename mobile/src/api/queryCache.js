@@ -1,0 +1,88 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+
+import { QUERY_ROOTS } from './queryRoots';
+
+const STORAGE_KEY_PREFIX = 'queryCache:';
+
+/** Raise this when a cached response changes its shape; older caches are then discarded. */
+const CACHE_FORMAT_VERSION = 1;
+
+/** Their entries grow without bound or hold secrets, and Android stores 6 MB in all. */
+const UNPERSISTED_ROOTS = [
+  QUERY_ROOTS.feedback,
+  QUERY_ROOTS.goal,
+  QUERY_ROOTS.invites,
+  QUERY_ROOTS.metricHistory,
+  QUERY_ROOTS.planCompletion,
+  QUERY_ROOTS.playerSessions,
+  QUERY_ROOTS.session,
+  QUERY_ROOTS.throwLoad,
+];
+
+export function createQueryClient() {
+  // An offline query fails at once, instead of pausing. Reconnecting refetches everything.
+  const queries = { networkMode: 'always', retry: false, staleTime: 30_000, gcTime: Infinity };
+  return new QueryClient({ defaultOptions: { queries } });
+}
+
+/** `isActive` prevents a throttled write from storing the cache again after it was deleted. */
+export function createPersistOptions({ storage, membership, isActive }) {
+  const persister = createAsyncStoragePersister({
+    key: getCacheKey(membership),
+    storage: {
+      getItem: (key) => storage.getItem(key),
+      setItem: (key, value) => isActive() && storage.setItem(key, value),
+      removeItem: (key) => storage.removeItem(key),
+    },
+    serialize: serializeCache,
+  });
+  return {
+    persister,
+    buster: String(CACHE_FORMAT_VERSION),
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: isQueryPersisted },
+  };
+}
+
+/** Includes the role, because a cache must not outlive the rights that filled it. */
+export function getCacheKey(membership) {
+  return `${STORAGE_KEY_PREFIX}${membership.id}:${membership.role}`;
+}
+
+/** Deletes every stored cache but those of `keptMemberships`. */
+export async function deleteQueryCaches(storage, keptMemberships) {
+  const keptKeys = keptMemberships.map(getCacheKey);
+  const keys = await storage.getAllKeys();
+  const obsoleteKeys = keys.filter(
+    (key) => key.startsWith(STORAGE_KEY_PREFIX) && !keptKeys.includes(key),
+  );
+  await Promise.all(obsoleteKeys.map((key) => storage.removeItem(key)));
+}
+
+/** A query whose refetch failed offline keeps its data; one that the server rejected does not. */
+function isQueryPersisted({ queryKey, state }) {
+  return (
+    state.data !== undefined &&
+    !state.error?.isRejection &&
+    !UNPERSISTED_ROOTS.includes(queryKey[0])
+  );
+}
+
+function serializeCache({ clientState, ...metadata }) {
+  const queries = clientState.queries.map(({ state, ...query }) => ({
+    ...query,
+    state: {
+      ...state,
+      status: 'success',
+      error: null,
+      isInvalidated: true,
+      data: keepFirstPage(state.data),
+    },
+  }));
+  return JSON.stringify({ ...metadata, clientState: { ...clientState, queries } });
+}
+
+function keepFirstPage(data) {
+  return data.pages ? { pages: data.pages.slice(0, 1), pageParams: [null] } : data;
+}
