@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from './App';
 import { createDeviceServices } from './src/services/createDeviceServices';
@@ -7,7 +8,7 @@ import { deleteTemporaryFiles } from './src/services/temporaryFiles';
 const services = createDeviceServices();
 
 function Root() {
-  return <App services={services} />;
+  return <SafeAreaProvider initialMetrics={initialWindowMetrics}><App services={services} /></SafeAreaProvider>;
 }
 
 registerRootComponent(Root);
