@@ -13,11 +13,11 @@ export function collectConsoleProblems(page, { apiBaseUrl }) {
   page.on('console', (message) => {
     if (!['warning', 'error'].includes(message.type())) return;
     const text = message.text();
+    const { url } = message.location();
     // Chromium logs every failed request, also one that the app handles.
-    const isApiFailure =
-      text.startsWith('Failed to load resource') && message.location().url.startsWith(apiBaseUrl);
+    const isApiFailure = text.startsWith('Failed to load resource') && url.startsWith(apiBaseUrl);
     if (isApiFailure || BROWSER_ONLY_PATTERNS.some((pattern) => pattern.test(text))) return;
-    problems.push(text);
+    problems.push(`${text} (${url})`);
   });
 
   return problems;

@@ -23,9 +23,9 @@ export async function createDevice(page, { apiBaseUrl }) {
   /** Starts the app for the first time: signed in as the user of `member`, opened by `link`. */
   async function launchApp({ member, link } = {}) {
     if (member) {
-      // Any document of the preview's origin gives access to its storage.
-      await page.goto('/metadata.json');
-      await page.evaluate((token) => localStorage.setItem('device:token', token), member.token);
+      const origin = process.env.E2E_PREVIEW_URL;
+      const localStorage = [{ name: 'device:token', value: member.token }];
+      await page.context().setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
     }
     await loadApp(link ? `/?${new URLSearchParams({ link })}` : '/');
   }
