@@ -7,8 +7,22 @@ export async function signInWithCode({ api, inbox }, email) {
   return token;
 }
 
-/** Replaces a device's account. It takes effect when `App` next mounts with these `services`. */
-export async function signInDevice(services, token) {
-  await services.keyValueStorage.removeItem('persist:account');
-  await services.secureStorage.setToken(token);
+/**
+ * Returns the storage entry in which redux-persist keeps the account slice, with `member` as the
+ * current membership. Without it, a user with several memberships starts on the profile picker.
+ */
+export async function buildAccountEntry(member) {
+  const account = await member.api.get('/me');
+  const state = {
+    account: JSON.stringify(account),
+    currentMembershipId: JSON.stringify(member.id),
+  };
+  return { name: 'persist:account', value: JSON.stringify(state) };
+}
+
+/** Takes effect when `App` next mounts with these `services`. */
+export async function signInDevice(services, member) {
+  const { name, value } = await buildAccountEntry(member);
+  await services.keyValueStorage.setItem(name, value);
+  await services.secureStorage.setToken(member.token);
 }

@@ -13,9 +13,9 @@ export function createTestServices(overrides) {
   return createFakeServices({ apiBaseUrl: globalThis.harness.backend.apiBaseUrl, ...overrides });
 }
 
-/** Renders the whole app, signed in as the user of `member` when there is one. */
+/** Renders the whole app, signed in as `member` when there is one. */
 export async function renderApp({ member, services = createTestServices() } = {}) {
-  if (member) await signInDevice(services, member.token);
+  if (member) await signInDevice(services, member);
 
   const view = await renderAsync(
     <SafeAreaProvider>

@@ -37,7 +37,8 @@ export function createPlaywrightConfig(overrides) {
       contextOptions: { reducedMotion: 'reduce' },
       launchOptions: {
         executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-        args: ['--disable-gpu'],
+        // Phones do not hint fonts, and hinting changes the width of text.
+        args: ['--disable-gpu', '--font-render-hinting=none', '--disable-lcd-text'],
       },
       screenshot: 'only-on-failure',
     },

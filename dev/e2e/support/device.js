@@ -1,3 +1,4 @@
+import { buildAccountEntry } from '../../harness/signIn.js';
 import { createApiRoutes } from './apiRoutes.js';
 
 /** Points the preview in `page` at a backend. `settings` are those of dev/preview/settings.js. */
@@ -20,11 +21,14 @@ export async function createDevice(page, { apiBaseUrl }) {
     await apiRoutes.waitForIdle();
   }
 
-  /** Starts the app for the first time: signed in as the user of `member`, opened by `link`. */
+  /** Starts the app for the first time: signed in as `member`, opened by `link`. */
   async function launchApp({ member, link } = {}) {
     if (member) {
       const origin = process.env.E2E_PREVIEW_URL;
-      const localStorage = [{ name: 'device:token', value: member.token }];
+      const localStorage = [
+        { name: 'device:token', value: member.token },
+        await buildAccountEntry(member),
+      ];
       await page.context().setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
     }
     await loadApp(link ? `/?${new URLSearchParams({ link })}` : '/');

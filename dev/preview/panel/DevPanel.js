@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { signInDevice } from '../../harness/signIn';
 import { DEMO_USERS } from '../../seed/demoUsers';
 import { ActionButton } from './ActionButton';
-import { obtainToken } from './backend';
+import { signInMember } from './backend';
 import { DeviceSwitches } from './DeviceSwitches';
 import './DevPanel.css';
 import { Inbox } from './Inbox';
@@ -11,8 +11,8 @@ import { Inbox } from './Inbox';
 export function DevPanel({ services, onRestartApp }) {
   const [error, setError] = useState(null);
 
-  async function signIn(email) {
-    await signInDevice(services, await obtainToken(email));
+  async function signIn(user) {
+    await signInDevice(services, await signInMember(user));
     onRestartApp();
   }
 
@@ -28,7 +28,7 @@ export function DevPanel({ services, onRestartApp }) {
           <ActionButton
             key={role}
             aria-label={`Sign in as ${role}`}
-            action={() => signIn(email)}
+            action={() => signIn({ email, role })}
             onError={setError}
           >
             <strong>{displayName}</strong>

@@ -1,4 +1,5 @@
 import { createApiClient } from '../../harness/apiClient';
+import { createMember } from '../../harness/member';
 import { signInWithCode } from '../../harness/signIn';
 import { createInboxReader } from '../../mail/inboxReader';
 import { settings } from '../settings';
@@ -18,7 +19,7 @@ async function isTokenValid(token) {
 }
 
 /** Reuses the last token of `email` while it is valid, because sign-in codes are rate-limited. */
-export async function obtainToken(email) {
+async function obtainToken(email) {
   const storageKey = `panel:token:${email}`;
   const storedToken = localStorage.getItem(storageKey);
   if (storedToken && (await isTokenValid(storedToken))) return storedToken;
@@ -26,4 +27,13 @@ export async function obtainToken(email) {
   const token = await signInWithCode({ api: createApiClient({ apiBaseUrl }), inbox }, email);
   localStorage.setItem(storageKey, token);
   return token;
+}
+
+/** Resolves with the membership of `email` that has `role`. */
+export async function signInMember({ email, role }) {
+  const token = await obtainToken(email);
+  const { memberships } = await createApiClient({ apiBaseUrl, token }).get('/me');
+  const membership = memberships.find((item) => item.role === role);
+  if (!membership) throw new Error(`${email} has no ${role} membership. Run npm run db:reset.`);
+  return createMember({ apiBaseUrl, membership, email, token });
 }
