@@ -4,7 +4,7 @@
   flex: 1;
   align-items: center;
   justify-content: center;
-  gap: min(56px, 4vw);
+  gap: 48px;
   min-width: 0;
   padding: 0 16px;
   background: radial-gradient(circle at 35% 30%, #363b45, #15171b 75%);
@@ -37,7 +37,7 @@
   width: 390px;
   height: var(--phone-height);
   border: 0;
-  clip-path: inset(0 round 47px);
+  border-radius: 47px;
 }
 
 .preview-page .dev-panel {
@@ -59,7 +59,7 @@
   .phone-frame iframe {
     width: 100vw;
     height: 100dvh;
-    clip-path: none;
+    border-radius: 0;
   }
 
   .phone-frame::after,

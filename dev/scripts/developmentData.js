@@ -20,8 +20,18 @@ function setComment(database, comment) {
   );
 }
 
-export function getMediaDirectory(database) {
+function getMediaDirectory(database) {
   return path.join(DATA_DIRECTORY, 'media', database.name);
+}
+
+/** The directory is missing when another checkout seeded the database. */
+export async function ensureMediaDirectory(database) {
+  const mediaDirectory = getMediaDirectory(database);
+  if (!existsSync(mediaDirectory)) {
+    console.warn(`The media of "${database.name}" is missing. Reseed with "npm run db:reset".`);
+    await mkdir(mediaDirectory, { recursive: true });
+  }
+  return mediaDirectory;
 }
 
 export async function loadJwtSecret() {

@@ -9,7 +9,7 @@ import { SetupError } from '../harness/SetupError.js';
 import { startInboxApi } from '../mail/inboxApi.js';
 import { DEMO_USERS } from '../seed/demoUsers.js';
 import {
-  getMediaDirectory,
+  ensureMediaDirectory,
   isSeedRequired,
   loadJwtSecret,
   resetDevelopmentData,
@@ -75,7 +75,7 @@ await runScript(async (scope) => {
 
   const backend = await startBackend(scope, {
     database,
-    mediaDirectory: getMediaDirectory(database),
+    mediaDirectory: await ensureMediaDirectory(database),
     port: serverPort,
     jwtSecret: await loadJwtSecret(),
     env: { BIND_ADDRESS: bindAddress, PUBLIC_URL: publicUrl, CORS_ORIGIN: previewUrl },
