@@ -80,6 +80,11 @@ impl ApiError {
         Self::rejected_fields(code, BTreeMap::from([(field.into(), message.into())]))
     }
 
+    /// A 422 for the `file` part of an upload.
+    pub fn rejected_file(code: &str, message: impl Into<String>) -> Self {
+        Self::rejected_field(code, "file", message)
+    }
+
     pub fn rejected_fields(code: &str, field_errors: BTreeMap<String, String>) -> Self {
         let message = itertools::join(field_errors.values(), "; ");
         let body = ErrorBody { code: code.into(), message, field_errors: Some(field_errors) };

@@ -30,10 +30,4 @@ pub enum Relation {
     Team,
 }
 
-impl Related<super::team::Entity> for Entity {
-    fn to() -> RelationDef {
-        Relation::Team.def()
-    }
-}
-
 impl ActiveModelBehavior for ActiveModel {}

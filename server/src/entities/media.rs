@@ -40,10 +40,4 @@ impl Related<super::session::Entity> for Entity {
     }
 }
 
-impl Related<super::drill::Entity> for Entity {
-    fn to() -> RelationDef {
-        Relation::Drill.def()
-    }
-}
-
 impl ActiveModelBehavior for ActiveModel {}

@@ -23,6 +23,8 @@ pub struct Model {
     pub is_removed_with_player: bool,
     pub is_erased: bool,
     pub created_at: DateTimeUtc,
+    /// The name and number under which a roster import added the player.
+    pub import_key: Option<String>,
 }
 
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]

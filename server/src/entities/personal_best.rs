@@ -25,12 +25,7 @@ pub enum Relation {
         to = "super::session::Column::Id"
     )]
     Session,
-    #[sea_orm(
-        belongs_to = "super::membership::Entity",
-        from = "Column::PlayerId",
-        to = "super::membership::Column::Id"
-    )]
-    Player,
+
     #[sea_orm(
         belongs_to = "super::drill::Entity",
         from = "Column::DrillId",
@@ -42,12 +37,6 @@ pub enum Relation {
 impl Related<super::session::Entity> for Entity {
     fn to() -> RelationDef {
         Relation::Session.def()
-    }
-}
-
-impl Related<super::membership::Entity> for Entity {
-    fn to() -> RelationDef {
-        Relation::Player.def()
     }
 }
 

@@ -24,10 +24,4 @@ pub enum Relation {
     Player,
 }
 
-impl Related<super::membership::Entity> for Entity {
-    fn to() -> RelationDef {
-        Relation::Player.def()
-    }
-}
-
 impl ActiveModelBehavior for ActiveModel {}

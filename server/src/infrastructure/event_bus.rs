@@ -17,6 +17,8 @@ use crate::error::ApiResult;
 use crate::state::AppState;
 
 const NOTIFY_CHANNEL: &str = "cagework_events";
+/// Carries the events for every socket of this instance.
+pub const INSTANCE_TOPIC: Uuid = Uuid::nil();
 const TOPIC_CAPACITY: usize = 64;
 const RECONNECT_DELAY: Duration = Duration::from_millis(500);
 
@@ -110,14 +112,12 @@ impl EventBus {
         let Ok((topic, event)) = serde_json::from_str::<(Uuid, Event)>(payload) else {
             return tracing::warn!(payload, "ignoring an unknown event");
         };
-        if let Some(sender) = self.lock_topics().get(&topic) {
-            sender.send(event).ok();
-        }
+        self.dispatch_event(topic, event);
     }
 
-    fn dispatch_resync(&self) {
-        for sender in self.lock_topics().values() {
-            sender.send(Event::Resync).ok();
+    fn dispatch_event(&self, topic: Uuid, event: Event) {
+        if let Some(sender) = self.lock_topics().get(&topic) {
+            sender.send(event).ok();
         }
     }
 
@@ -162,7 +162,7 @@ async fn forward_events(state: AppState, mut listener: PgListener) {
         }
         drop(listener);
         listener = reconnect_listener(&state).await;
-        state.event_bus.dispatch_resync();
+        state.event_bus.dispatch_event(INSTANCE_TOPIC, Event::Resync);
     }
 }
 

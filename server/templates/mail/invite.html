@@ -9,4 +9,4 @@
 {{ ui::render_code(invite.code) }}
 {% endblock %}
 
-{% block footer %}The invite works for {{ invite.email }} only, until {{ invite.expiry_date }}.{% endblock %}
+{% block footer %}The invite works for {{ invite.email }} only, <span style="white-space:nowrap">until {{ invite.expiry_date }}.</span>{% endblock %}

@@ -13,8 +13,7 @@
 {{ ui::render_section_label("Arm care") }}
 {% for flag in digest.flags %}
 <p style="margin:8px 0 0;padding:12px 16px;border-radius:14px;background:#FDECEB;color:#C62828">
-  <b>{{ flag.player.player_name }}</b> logged {{ self::format_count(flag.throw_reps, "throw") }} in 7 days
-  {%- if flag.reason == FlagReason::Spike %}, well above their usual week{% endif %}. That arm may need rest.
+  <b>{{ flag.player.player_name }}</b> logged {{ self::describe_flag(flag) }}. That arm may need rest.
 </p>
 {% endfor %}
 {% endif %}

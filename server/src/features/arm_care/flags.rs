@@ -17,7 +17,7 @@ pub struct ArmCareFlag {
     window_end: NaiveDate,
     daily_throw_reps: Vec<i64>,
     /// The weekly average before the window. Null while the baseline was being built.
-    baseline_reps: Option<f64>,
+    pub baseline_reps: Option<f64>,
     weekly_throw_limit: i64,
     acknowledged: bool,
 }

@@ -10,6 +10,7 @@ use axum::response::Response;
 use tokio::time::{Instant, interval_at, timeout};
 
 use crate::authorization::authenticate_membership;
+use crate::infrastructure::event_bus::INSTANCE_TOPIC;
 use crate::prelude::*;
 
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(25);
@@ -72,6 +73,7 @@ async fn stream_events(state: &AppState, socket: &mut WebSocket) -> ApiResult<()
         state.signer.verify_token(&credentials.token).ok_or_else(ApiError::unauthorized)?;
     let mut caller =
         authenticate_membership(state, auth_token_id, credentials.membership_id).await?;
+    let mut instance_events = state.event_bus.subscribe(INSTANCE_TOPIC);
     let mut team_events = state.event_bus.subscribe(caller.team.id);
     let mut user_events = state.event_bus.subscribe(caller.user_id);
     let mut heartbeat = interval_at(Instant::now() + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
@@ -93,8 +95,11 @@ async fn stream_events(state: &AppState, socket: &mut WebSocket) -> ApiResult<()
             }
         }
         tokio::select! {
-            event = team_events.receive_event() => next_event = Some(event),
+            // The topics that can end access come before the team's data.
+            biased;
+            event = instance_events.receive_event() => next_event = Some(event),
             event = user_events.receive_event() => next_event = Some(event),
+            event = team_events.receive_event() => next_event = Some(event),
             _ = heartbeat.tick() => {
                 if last_received_at.elapsed() > IDLE_TIMEOUT {
                     return Ok(());

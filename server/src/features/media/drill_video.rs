@@ -1,7 +1,7 @@
+use super::Media;
 use super::processor::MediaContent;
 use super::storage::{delete_media_where, find_repeated_upload, finish_upload, store_files};
 use super::upload::{MediaUpload, receive_upload};
-use super::{Media, create_file_error};
 use crate::features::drills::queries::find_editable_drill;
 use crate::features::sessions::tombstones::record_tombstone;
 use crate::http::extract::Multipart;
@@ -24,7 +24,10 @@ pub async fn upload_drill_video(
     let upload = receive_upload(multipart).await?;
     let processed = state.media_processor.process_file(upload.file).await?;
     if matches!(processed.content, MediaContent::Photo { .. }) {
-        return Err(create_file_error("media_unsupported", "file must be a video, got a photo"));
+        return Err(ApiError::rejected_file(
+            "media_unsupported",
+            "file must be a video, got a photo",
+        ));
     }
     let item = store_files(&state, caller.team.id, upload.id, processed).await?;
     let storage_key = item.storage_key;

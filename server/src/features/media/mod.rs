@@ -54,7 +54,3 @@ impl From<media::Model> for Media {
         }
     }
 }
-
-fn create_file_error(code: &str, message: impl Into<String>) -> ApiError {
-    ApiError::rejected_field(code, "file", message)
-}

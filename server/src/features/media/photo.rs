@@ -8,7 +8,6 @@ use zune_jpeg::JpegDecoder;
 use zune_jpeg::zune_core::bytestream::ZCursor;
 use zune_jpeg::zune_core::options::DecoderOptions;
 
-use super::create_file_error;
 use super::processor::{MediaContent, ProcessedMedia, THUMBNAIL_EDGE_PIXELS};
 use crate::error::{ApiError, ApiResult};
 
@@ -23,7 +22,7 @@ const JPEG_QUALITY: u8 = 85;
 pub fn process_photo(path: &Path) -> ApiResult<ProcessedMedia> {
     let byte_size = path.metadata()?.len();
     if byte_size > MAX_PHOTO_BYTES {
-        return Err(create_file_error(
+        return Err(ApiError::rejected_file(
             "photo_too_large",
             format!("a photo must be at most 20 MiB, got {byte_size} bytes"),
         ));
@@ -42,7 +41,7 @@ fn decode_upright(bytes: &[u8]) -> ApiResult<DynamicImage> {
     if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT
         || decoder.total_bytes() > MAX_DECODED_BYTES
     {
-        return Err(create_file_error(
+        return Err(ApiError::rejected_file(
             "photo_too_large",
             format!("a photo must be at most 64 megapixels of 8-bit color, got {width}x{height}"),
         ));
@@ -84,5 +83,5 @@ fn encode_jpeg(photo: &DynamicImage) -> anyhow::Result<Vec<u8>> {
 }
 
 fn map_decoding_error(error: impl std::error::Error) -> ApiError {
-    create_file_error("media_damaged", format!("file is truncated or damaged: {error}"))
+    ApiError::rejected_file("media_damaged", format!("file is truncated or damaged: {error}"))
 }

@@ -5,11 +5,10 @@ use std::path::Path;
 use tempfile::TempPath;
 use tokio::io::AsyncReadExt;
 
-use super::create_file_error;
 use super::photo::process_photo;
 use super::video::VideoProcessor;
 use crate::config::Config;
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult};
 use crate::infrastructure::blocking_pool::BlockingPool;
 
 pub const THUMBNAIL_EDGE_PIXELS: u32 = 480;
@@ -42,7 +41,7 @@ impl MediaProcessor {
     pub(super) async fn process_file(&self, file: TempPath) -> ApiResult<ProcessedMedia> {
         let signature = read_signature(&file).await?;
         if signature.is_empty() {
-            return Err(create_file_error("media_empty", "file is empty"));
+            return Err(ApiError::rejected_file("media_empty", "file is empty"));
         }
         match infer::get(&signature).map(|file_type| file_type.mime_type()) {
             Some("image/jpeg" | "image/png" | "image/webp") => {
@@ -51,13 +50,13 @@ impl MediaProcessor {
             Some("video/mp4" | "video/quicktime" | "video/x-m4v") => {
                 self.video_processor.process_video(&file).await
             }
-            Some("image/heif") => Err(create_file_error(
+            Some("image/heif") => Err(ApiError::rejected_file(
                 "media_heic",
                 "file is HEIC; convert it to JPEG, PNG or WebP",
             )),
             mime_type => {
                 let actual = mime_type.unwrap_or("an unknown type");
-                Err(create_file_error(
+                Err(ApiError::rejected_file(
                     "media_unsupported",
                     format!("file must be JPEG, PNG, WebP, MP4 or MOV, got {actual}"),
                 ))

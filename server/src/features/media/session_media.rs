@@ -1,6 +1,6 @@
+use super::Media;
 use super::storage::{delete_media_where, find_repeated_upload, finish_upload, store_files};
 use super::upload::{MediaUpload, receive_upload};
-use super::{Media, create_file_error};
 use crate::features::sessions::queries::{find_editable_session, lock_editable_session};
 use crate::features::sessions::tombstones::record_tombstone;
 use crate::http::extract::Multipart;
@@ -99,7 +99,7 @@ async fn check_upload(
         .count(database)
         .await?;
     if item_count >= MAX_ITEMS_PER_SESSION {
-        return Err(create_file_error(
+        return Err(ApiError::rejected_file(
             "media_limit_reached",
             format!("a session holds at most {MAX_ITEMS_PER_SESSION} media items"),
         ));

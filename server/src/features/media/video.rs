@@ -7,7 +7,6 @@ use tempfile::NamedTempFile;
 use tokio::process::Command;
 use tokio::sync::Semaphore;
 
-use super::create_file_error;
 use super::processor::{MediaContent, ProcessedMedia, THUMBNAIL_EDGE_PIXELS};
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
@@ -60,28 +59,26 @@ impl VideoProcessor {
     pub async fn process_video(&self, input: &Path) -> ApiResult<ProcessedMedia> {
         let byte_size = tokio::fs::metadata(input).await?.len();
         if byte_size > MAX_VIDEO_BYTES {
-            return Err(create_file_error(
+            return Err(ApiError::rejected_file(
                 "video_too_large",
                 format!("a video must be at most 250 MiB, got {byte_size} bytes"),
             ));
         }
         let _permit = self.permits.acquire().await;
         let [ProbeStream { codec_name }] = self.probe_video(input).await?.streams;
-        if !matches!(codec_name.as_str(), "h264" | "hevc") {
-            return Err(create_file_error(
-                "media_unsupported",
-                format!("the video codec must be H.264 or HEVC, got {codec_name}"),
-            ));
-        }
+        let codec_tag = select_codec_tag(&codec_name)?;
 
         let mp4 = NamedTempFile::new()?.into_temp_path();
-        self.remux_without_metadata(input, &mp4).await?;
+        self.remux_without_metadata(input, &mp4, codec_tag).await?;
         // The header of a fragmented MP4 has the wrong duration, so the output is measured.
         let duration = self.probe_video(&mp4).await?.format.duration;
         let duration_sec: f64 =
             duration.and_then(|text| text.parse().ok()).ok_or_else(create_damaged_error)?;
         if duration_sec > MAX_DURATION_SEC {
-            return Err(create_file_error("video_too_long", "a video must be at most 60 s long"));
+            return Err(ApiError::rejected_file(
+                "video_too_long",
+                "a video must be at most 60 s long",
+            ));
         }
         let thumbnail_jpeg = self.extract_poster(&mp4).await?;
         Ok(ProcessedMedia { content: MediaContent::Video { mp4, duration_sec }, thumbnail_jpeg })
@@ -99,13 +96,19 @@ impl VideoProcessor {
     }
 
     /// Removes the location and keeps the rotation. `-xerror` fails on a truncated input.
-    async fn remux_without_metadata(&self, input: &Path, output: &Path) -> ApiResult<()> {
+    async fn remux_without_metadata(
+        &self,
+        input: &Path,
+        output: &Path,
+        codec_tag: &str,
+    ) -> ApiResult<()> {
         let mut command = Command::new(&self.ffmpeg_path);
         command
             .args(["-y", "-xerror"])
             .args(INPUT_ARGUMENTS)
             .arg(input)
             .args(["-map", "0:v:0", "-map", "0:a:0?", "-c:v", "copy", "-c:a", "aac"])
+            .args(["-tag:v", codec_tag])
             .args(["-map_metadata", "-1", "-map_chapters", "-1"])
             // Stops just past the limit, so that a long video is rejected quickly.
             .args(["-t", &(MAX_DURATION_SEC + 1.0).to_string()])
@@ -127,6 +130,18 @@ impl VideoProcessor {
     }
 }
 
+/// iOS plays HEVC only under the tag `hvc1`, and not under `hev1`.
+fn select_codec_tag(codec_name: &str) -> ApiResult<&'static str> {
+    match codec_name {
+        "h264" => Ok("avc1"),
+        "hevc" => Ok("hvc1"),
+        _ => Err(ApiError::rejected_file(
+            "media_unsupported",
+            format!("the video codec must be H.264 or HEVC, got {codec_name}"),
+        )),
+    }
+}
+
 /// Returns the command's standard output.
 async fn run_command(command: &mut Command) -> ApiResult<Vec<u8>> {
     let program = command.as_std().get_program().to_string_lossy().into_owned();
@@ -143,12 +158,13 @@ async fn run_command(command: &mut Command) -> ApiResult<Vec<u8>> {
         )
     })?;
     if !output.status.success() {
-        tracing::info!(program, stderr = %String::from_utf8_lossy(&output.stderr), "rejected a video");
+        let stderr = String::from_utf8_lossy(&output.stderr);
+        tracing::info!(program, %stderr, "rejected a video");
         return Err(create_damaged_error());
     }
     Ok(output.stdout)
 }
 
 fn create_damaged_error() -> ApiError {
-    create_file_error("media_damaged", "file is truncated or damaged, or has no video track")
+    ApiError::rejected_file("media_damaged", "file is truncated or damaged, or has no video track")
 }

@@ -67,6 +67,7 @@ pub async fn erase_membership(
         position: Set(None),
         throws: Set(None),
         birth_month: Set(None),
+        import_key: Set(None),
         time_zone: Set("UTC".into()),
         ..member.into_active_model()
     };

@@ -63,6 +63,7 @@ pub async fn import_roster(
             continue;
         }
         let player = membership::ActiveModel {
+            import_key: Set(Some(key.to_import_key())),
             jersey_number: Set(row.jersey_number),
             position: Set(discard_empty_text(row.position.clone())),
             ..build_membership(&caller.team, Role::Player, row.display_name.clone(), caller.now)

@@ -16,16 +16,19 @@ pub async fn load_known_players(
         .await?)
 }
 
+/// Prefers the player that an earlier import added for the same row.
 pub fn find_matching_player<'a>(
     players: &'a [membership::Model],
     key: &PlayerKey,
 ) -> Option<&'a membership::Model> {
+    let import_key = Some(key.to_import_key());
+    let namesakes = players.iter().filter(|player| {
+        PlayerKey::new(&player.display_name, player.jersey_number).is_same_player(key)
+    });
     players
         .iter()
-        .filter(|player| {
-            PlayerKey::new(&player.display_name, player.jersey_number).is_same_player(key)
-        })
-        .min_by_key(|player| player.jersey_number != key.jersey_number)
+        .find(|player| player.import_key == import_key)
+        .or_else(|| namesakes.min_by_key(|player| player.jersey_number != key.jersey_number))
 }
 
 pub struct PlayerKey {
@@ -39,6 +42,10 @@ impl PlayerKey {
         let mut name = display_name.to_lowercase();
         name.retain(char::is_alphanumeric);
         Self { name, jersey_number }
+    }
+
+    pub fn to_import_key(&self) -> String {
+        format!("{}#{}", self.name, self.jersey_number.iter().join(""))
     }
 
     /// Namesakes with different jersey numbers are different players, so that a parent is never

@@ -31,7 +31,7 @@ pub fn parse_roster(bytes: &[u8]) -> ApiResult<RosterPreview> {
     let tables = DELIMITERS.into_iter().filter_map(|delimiter| find_table(&text, delimiter));
     let table =
         tables.max_by_key(|table| count_known_columns(&table.columns)).ok_or_else(|| {
-            create_file_error(
+            ApiError::rejected_file(
                 "roster_no_name_column",
                 "file has no name column; add a header row with Name, or with First and Last",
             )
@@ -39,9 +39,11 @@ pub fn parse_roster(bytes: &[u8]) -> ApiResult<RosterPreview> {
     require_closed_quotes(&text, table.delimiter)?;
     let preview = read_table(&table);
     match preview.rows.len() {
-        0 => Err(create_file_error("roster_empty", "file has no player below its header row")),
+        0 => {
+            Err(ApiError::rejected_file("roster_empty", "file has no player below its header row"))
+        }
         1..=MAX_ROW_COUNT => Ok(preview),
-        row_count => Err(create_file_error(
+        row_count => Err(ApiError::rejected_file(
             "roster_too_long",
             format!("file must have at most {MAX_ROW_COUNT} rows, got {row_count}"),
         )),
@@ -73,19 +75,19 @@ fn require_closed_quotes(text: &str, delimiter: u8) -> ApiResult<()> {
     }
     let message =
         format!("row {record_count} has a quotation mark that is never closed; remove it");
-    Err(create_file_error("roster_unclosed_quote", message))
+    Err(ApiError::rejected_file("roster_unclosed_quote", message))
 }
 
 fn decode_text(bytes: &[u8]) -> ApiResult<String> {
     if WORKBOOK_SIGNATURES.iter().any(|signature| bytes.starts_with(signature)) {
-        return Err(create_file_error(
+        return Err(ApiError::rejected_file(
             "roster_is_workbook",
             "file is a workbook; save it as CSV UTF-8",
         ));
     }
     match str::from_utf8(bytes) {
         Ok(text) if !text.contains(['\0', char::REPLACEMENT_CHARACTER]) => Ok(text.nfc().collect()),
-        _ => Err(create_file_error(
+        _ => Err(ApiError::rejected_file(
             "roster_not_utf8",
             "file is not UTF-8 text; save it as CSV UTF-8",
         )),
@@ -129,8 +131,4 @@ fn has_name_column(columns: &[Option<RosterColumn>]) -> bool {
 
 fn count_known_columns(columns: &[Option<RosterColumn>]) -> usize {
     columns.iter().flatten().count()
-}
-
-fn create_file_error(code: &str, message: impl Into<String>) -> ApiError {
-    ApiError::rejected_field(code, "file", message)
 }

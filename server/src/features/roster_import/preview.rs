@@ -31,7 +31,8 @@ pub async fn preview_roster_file(
 }
 
 /// Read rows that were pasted from a spreadsheet, without changing the team
-#[utoipa::path(post, path = "/roster/import/preview-text", request_body(content = String, content_type = "text/plain"),
+#[utoipa::path(post, path = "/roster/import/preview-text",
+    request_body(content = String, content_type = "text/plain"),
     responses((status = 200, description = "The players", body = RosterPreview)))]
 pub async fn preview_roster_text(
     State(state): State<AppState>,

@@ -36,12 +36,8 @@ pub async fn update_session(
     build_update(&stored, changes, caller.now)?.update(&transaction).await?;
     let celebrated_milestones =
         recompute_player_progress(&transaction, &player, caller.now).await?;
-    publish_event(
-        &transaction,
-        caller.team.id,
-        Event::SessionChanged { session_id: id, player_id: player.id },
-    )
-    .await?;
+    let event = Event::SessionChanged { session_id: id, player_id: player.id };
+    publish_event(&transaction, caller.team.id, event).await?;
     transaction.commit().await?;
 
     let session = load_session(&state.database, &caller, id).await?;
@@ -68,12 +64,8 @@ pub async fn delete_session(
     session.delete(&transaction).await?;
     record_tombstone(&transaction, caller.team.id, id).await?;
     recompute_player_progress(&transaction, &player, caller.now).await?;
-    publish_event(
-        &transaction,
-        caller.team.id,
-        Event::SessionChanged { session_id: id, player_id: player.id },
-    )
-    .await?;
+    let event = Event::SessionChanged { session_id: id, player_id: player.id };
+    publish_event(&transaction, caller.team.id, event).await?;
     transaction.commit().await?;
     Ok(NoContent)
 }

@@ -19,7 +19,8 @@ pub async fn get_session(
 
 /// List a player's sessions
 #[utoipa::path(get, path = "/players/{id}/sessions", params(("id" = Uuid, Path), PageQuery),
-    responses((status = 200, description = "The last received first", body = Page<SessionSummary>)))]
+    responses((status = 200, description = "The last received first",
+        body = Page<SessionSummary>)))]
 pub async fn list_player_sessions(
     State(state): State<AppState>,
     caller: CurrentMembership,

@@ -151,6 +151,15 @@ async fn load_best_lines(
     Ok(lines.collect())
 }
 
+fn describe_flag(flag: &ArmCareFlag) -> String {
+    let cause = match flag.reason {
+        FlagReason::Volume => "",
+        FlagReason::Spike if flag.baseline_reps == Some(0.0) => ", throwing again after time off",
+        FlagReason::Spike => ", well above their usual week",
+    };
+    format!("{} in 7 days{cause}", format_count(&flag.throw_reps, "throw"))
+}
+
 fn format_count(count: &i64, noun: &str) -> String {
     format!(
         "{} {noun}{}",

@@ -23,7 +23,8 @@ pub async fn show_unsubscribe_page() -> ApiResult<Html<String>> {
 /// Turn the weekly digest off for its recipient, as RFC 8058's one-click request does
 #[utoipa::path(post, path = "/weekly-digests/{id}/unsubscribe", security(()),
     params(("id" = Uuid, Path)),
-    responses((status = 200, description = "Unsubscribed", body = String, content_type = "text/html")))]
+    responses((status = 200, description = "Unsubscribed",
+        body = String, content_type = "text/html")))]
 pub async fn unsubscribe_from_digest(
     State(state): State<AppState>,
     _: SignedOutClient,
