@@ -50,7 +50,7 @@ impl std::ops::Deref for TestApp {
     }
 }
 
-/// The required settings. Port 0 refuses every connection, so `SMTP_URL` reaches no server.
+/// The required settings. `SMTP_URL` has port 0, which reaches no server.
 pub fn build_settings(database_url: &str, media_directory: &Path) -> HashMap<&'static str, String> {
     HashMap::from([
         ("DATABASE_URL", database_url.into()),
