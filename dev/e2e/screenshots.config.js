@@ -12,5 +12,6 @@ export default createPlaywrightConfig({
       grep: /@narrow/,
       use: { colorScheme: 'dark', viewport: { width: 320, height: 693 }, hasLongNames: true },
     },
+    { name: 'large-text', grep: /@narrow/, use: { colorScheme: 'light', fontScale: 2 } },
   ],
 });

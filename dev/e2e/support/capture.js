@@ -11,6 +11,28 @@ function measureOverflow() {
   return Math.max(0, ...overflows);
 }
 
+/**
+ * Runs in the browser, which has no system text size. Scales each text as a phone would: up to the
+ * `maxFontSizeMultiplier` of its component.
+ */
+export function scaleText(fontScale) {
+  function findMaxMultiplier(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      if (fiber.memoizedProps?.maxFontSizeMultiplier)
+        return fiber.memoizedProps.maxFontSizeMultiplier;
+    }
+    return 1;
+  }
+
+  for (const element of document.querySelectorAll('[dir="auto"]')) {
+    const multiplier = Math.min(fontScale, findMaxMultiplier(element));
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.style.fontSize = `calc(${fontSize} * ${multiplier})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${multiplier})`;
+  }
+}
+
 /** The app scrolls inside its window, so a long page is captured by making the window taller. */
 export async function expandViewport({ page, waitForIdle }) {
   let { width, height } = page.viewportSize();

@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { OUTPUT_DIRECTORY } from '../../harness/paths.cjs';
-import { captureStableScreenshot, expandViewport } from './capture.js';
+import { captureStableScreenshot, expandViewport, scaleText } from './capture.js';
 import { test } from './fixtures.js';
 
 /**
@@ -56,6 +56,8 @@ export function defineScenarios(scenarios) {
       await steps?.(context);
 
       await device.waitForIdle();
+      const { fontScale } = testInfo.project.use;
+      if (fontScale) await device.page.evaluate(scaleText, fontScale);
       if (isLongPage) await expandViewport(device);
       await saveScreenshot(await captureStableScreenshot(device.page), testInfo);
     });
