@@ -9,7 +9,7 @@ import { Text } from './Text';
 export function Avatar({ name, jerseyNumber, size = 40, ringColor }) {
   const { colors } = useTheme();
   const text = String(jerseyNumber ?? getInitials(name));
-  const fontSize = size * (text.length > 2 ? 0.32 : 0.42);
+  const fontSize = size * (text.length > 2 || typeof jerseyNumber !== 'number' ? 0.33 : 0.42);
   const circleStyle = {
     width: size,
     height: size,

@@ -81,6 +81,7 @@ export function IconButton({
   label,
   badgeCount = 0,
   size = sizes.touchTarget,
+  isRaised,
   disabled,
   onPress,
 }) {
@@ -90,7 +91,7 @@ export function IconButton({
     width: size,
     height: size,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: isRaised ? colors.surfaceRaised : colors.surface,
   };
 
   return (

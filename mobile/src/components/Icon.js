@@ -13,11 +13,13 @@ export function Icon({ name, size = 22, color = 'text' }) {
 /** An icon on a tint of its own color. */
 export function IconTile({ name, color = 'accentText', size = 40 }) {
   const { colors } = useTheme();
+  // The light theme's yellows are dark for contrast, and a tint of them would be beige.
+  const isYellow = color === 'accentText' || color === 'hitting';
   const tileStyle = {
     width: size,
     height: size,
     borderRadius: size * 0.3,
-    backgroundColor: `${colors[color]}26`,
+    backgroundColor: isYellow ? `${colors.accent}2E` : `${colors[color]}26`,
   };
 
   return (

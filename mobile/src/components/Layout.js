@@ -1,10 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
 /** Lays children out side by side. `fill` takes the remaining space of the parent. */
-export function Row({ gap = 12, align = 'center', justify, wrap, fill, style, ...props }) {
+export function Row({
+  gap = 12,
+  rowGap = gap,
+  align = 'center',
+  justify,
+  wrap,
+  fill,
+  style,
+  ...props
+}) {
   const layout = {
     flexDirection: 'row',
-    gap,
+    columnGap: gap,
+    rowGap,
     alignItems: align,
     justifyContent: justify,
     flexWrap: wrap ? 'wrap' : 'nowrap',

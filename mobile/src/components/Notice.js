@@ -23,7 +23,8 @@ export function Notice({
     <Row
       wrap
       justify="flex-end"
-      gap={0}
+      gap={16}
+      rowGap={0}
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
       <Row
@@ -67,6 +68,6 @@ export function ErrorNotice({ message, children }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { columnGap: 16, paddingHorizontal: 14, borderRadius: radius.control },
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 200, paddingVertical: 12 },
+  notice: { paddingHorizontal: 14, borderRadius: radius.control },
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: 190, paddingVertical: 12 },
 });

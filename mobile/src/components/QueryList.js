@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
@@ -21,7 +22,8 @@ export function QueryList({
   ...listProps
 }) {
   const contentStyle = useContentStyle(gap);
-  const refreshControl = useRefreshControl(query.refetch);
+  const queryClient = useQueryClient();
+  const refreshControl = useRefreshControl(() => queryClient.invalidateQueries());
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)

@@ -36,7 +36,7 @@ export function Sheet({ title, subtitle, leading, footer, isTall, onClose, child
       <KeyboardAvoidingView
         enabled={!isTall}
         behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + 24 }]}
+        style={[styles.container, { paddingTop: insets.top + 6 }]}
       >
         <Animated.View style={[styles.sheet, isTall && styles.tall, slideStyle]}>
           <Row style={styles.header}>

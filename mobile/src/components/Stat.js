@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -13,17 +11,12 @@ export function Stat({ value, unit, label, variant = 'number', align, fill }) {
       accessible
       aria-label={[value, unit, label].filter(Boolean).join(' ')}
     >
-      <Row gap={0} align="baseline" wrap style={styles.value}>
+      <Row gap={5} rowGap={0} align="baseline" wrap>
         <Text variant={variant}>{value}</Text>
         {unit && <Text color="textMuted">{unit}</Text>}
       </Row>
       {label && (
-        <Text
-          variant="caption"
-          color="textMuted"
-          align={align === 'center' ? 'center' : undefined}
-          numberOfLines={2}
-        >
+        <Text variant="caption" color="textMuted" align={align === 'center' ? 'center' : undefined}>
           {label}
         </Text>
       )}
@@ -32,15 +25,20 @@ export function Stat({ value, unit, label, variant = 'number', align, fill }) {
 }
 
 export function StatCard({ stats }) {
+  const hasLongValue = stats.some(({ value }) => value.length > '9,999'.length);
   return (
     <Card>
       <Row gap={4} align="flex-start">
         {stats.map((stat) => (
-          <Stat key={stat.label} {...stat} align="center" fill />
+          <Stat
+            key={stat.label}
+            {...stat}
+            variant={hasLongValue ? 'numberSmall' : 'number'}
+            align="center"
+            fill
+          />
         ))}
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ value: { columnGap: 5 } });

@@ -3,8 +3,6 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { typography } from '../theme/tokens';
 
-const LARGE_FONT_SIZE = 20;
-
 /**
  * `variant` names a text style and `color` a theme color. Text that is already large grows less
  * with the system's text size, as platform titles do.
@@ -15,7 +13,7 @@ export function Text({ variant = 'body', color = 'text', align, fill, style, ...
 
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={getMaxMultiplier(variantStyle.fontSize)}
       style={[
         variantStyle,
         { color: colors[color], textAlign: align },
@@ -25,6 +23,11 @@ export function Text({ variant = 'body', color = 'text', align, fill, style, ...
       {...props}
     />
   );
+}
+
+function getMaxMultiplier(fontSize) {
+  if (fontSize <= typography.rowTitle.fontSize) return 2;
+  return fontSize <= typography.cardTitle.fontSize ? 1.7 : 1.3;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, shrink: { flexShrink: 1 } });

@@ -37,7 +37,7 @@ function ToastCard({ message, icon, color, action }) {
 
 const useStyles = createStyleHook((colors) => ({
   toast: {
-    width: '94%',
+    width: '96%',
     minHeight: 58,
     paddingHorizontal: 16,
     borderRadius: radius.card,

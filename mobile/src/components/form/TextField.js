@@ -147,7 +147,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: 13,
     borderRadius: radius.control,
     borderWidth: 1.5,
-    borderColor: 'transparent',
+    borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
   focused: { borderColor: colors.accent },

@@ -63,7 +63,7 @@ export function DeleteAccountScreen() {
                   keptPlayerIds.includes(member.id) ? (
                     <Badge title="Stays" tone="success" />
                   ) : (
-                    <Badge title="Erased" tone="danger" />
+                    <Badge title="To erase" tone="danger" />
                   )
                 }
               />
@@ -74,7 +74,7 @@ export function DeleteAccountScreen() {
                 icon="account-off-outline"
                 title={member.teamName}
                 subtitle={`Former ${member.role}`}
-                trailing={<Badge title="Erased" tone="danger" />}
+                trailing={<Badge title="To erase" tone="danger" />}
               />
             ))}
           </RowGroup>

@@ -20,7 +20,7 @@ export function ProfilePickerScreen({ navigation }) {
     <ScrollScreen
       header={
         <TabHeader
-          title={memberships.length > 0 ? 'Choose a profile' : 'Welcome'}
+          title={memberships.length > 0 ? 'Choose a profile' : 'Your teams'}
           subtitle={user.email}
         />
       }

@@ -10,7 +10,7 @@ import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useToday } from '../../../utils/clock';
-import { formatRelativeDay } from '../../../utils/dates';
+import { formatRelativeDay, formatShortDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/format';
 import { useMembership } from '../../account/AccountContext';
 import { findRestEndDate } from '../armStatus';
@@ -25,9 +25,9 @@ export function RestGuideDisclaimer() {
   );
 }
 
-export function describeLastOuting({ lastOuting }, today) {
+export function describeLastOuting({ lastOuting }) {
   return lastOuting
-    ? `Last outing: ${formatCount(lastOuting.pitchCount, 'pitch')}, ${formatRelativeDay(lastOuting.date, today)}`
+    ? `Last outing: ${formatCount(lastOuting.pitchCount, 'pitch')}, ${formatShortDate(lastOuting.date)}`
     : 'No pitching logged in five weeks';
 }
 
@@ -47,7 +47,7 @@ export function RestGuide({ status }) {
                 ? `Next pitching day: ${formatRelativeDay(restEndDate, today)}`
                 : 'No rest days due'
             }
-            subtitle={describeLastOuting(status, today)}
+            subtitle={describeLastOuting(status)}
           />
           <RestTable pitchingRest={pitchingRest} />
         </RowGroup>

@@ -62,7 +62,7 @@ function ArmRow({ status, today }) {
         <Column fill>
           <Text variant="rowTitle">{status.playerName}</Text>
           <Text variant="caption" color="textMuted">
-            {describeLastOuting(status, today)}
+            {describeLastOuting(status)}
           </Text>
         </Column>
         <Column align="flex-end">

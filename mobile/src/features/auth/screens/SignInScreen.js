@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import * as yup from 'yup';
 
@@ -18,9 +18,11 @@ import { InvitePreviewNotice } from '../../invites/components/InvitePreviewNotic
 import { selectAuth } from '../authSlice';
 import { useAuthRequests } from '../queries';
 
+const WORDMARK_WIDTH = 170;
 const schema = yup.object({ email: emailSchema });
 
 export function SignInScreen({ navigation }) {
+  const { width } = useWindowDimensions();
   const { sendSignInCode } = useAuthRequests();
   const { wasTokenRefused, pendingInviteCode } = useSelector(selectAuth);
   const form = useValidatedForm(schema, { email: '' });
@@ -34,8 +36,8 @@ export function SignInScreen({ navigation }) {
 
   return (
     <Screen>
-      <Seam size={270} opacity={0.55} />
-      <Seam size={130} opacity={0.3} style={styles.bottomSeam} />
+      <Seam size={Math.min(width - WORDMARK_WIDTH, 260)} opacity={0.55} />
+      <Seam size={width / 5} opacity={0.3} style={styles.bottomSeam} />
       <ScrollContent>
         <Column gap={12} justify="center" style={styles.content}>
           <View style={styles.brand}>

@@ -70,7 +70,7 @@ function AchievementContent({ session, icon, label, value, unit, note, isOnAccen
           {label}
         </Text>
       </Row>
-      <Row gap={0} align="baseline" wrap style={styles.valueRow}>
+      <Row gap={8} rowGap={0} align="baseline" wrap style={styles.valueRow}>
         <Text variant="numberLarge" color={color}>
           {value}
         </Text>
@@ -114,7 +114,7 @@ function AchievementContent({ session, icon, label, value, unit, note, isOnAccen
 const useStyles = createStyleHook((colors) => ({
   bestCard: { overflow: 'hidden', borderColor: colors.accent, backgroundColor: colors.accent },
   milestoneCard: { overflow: 'hidden', backgroundColor: colors.accentSoft },
-  valueRow: { columnGap: 8, marginTop: 4 },
+  valueRow: { marginTop: 4 },
   byline: { paddingRight: 76 },
   highFive: { position: 'absolute', right: 0, bottom: -4 },
 }));

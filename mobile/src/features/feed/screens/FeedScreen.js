@@ -81,8 +81,8 @@ export function FeedScreen({ navigation, route }) {
               />
             ) : (
               <EmptyState
-                title="No sessions yet — log the first one."
-                message="Pick a drill, set the reps, save. Your team sees it here."
+                title={'No sessions yet —\nlog the first one.'}
+                message={'Pick a drill, set the reps, save.\nYour team sees it here.'}
                 action={{ title: 'Log a session', onPress: () => navigation.navigate('Log') }}
               />
             )

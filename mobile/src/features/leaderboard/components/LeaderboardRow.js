@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { PlayerAvatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
-import { Column } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyleHook } from '../../../theme/ThemeProvider';
@@ -19,6 +19,7 @@ export function LeaderboardRow({ entry, unit, today }) {
   const { id, isCoach } = useMembership();
   const { playerId, playerName, rank, value, isInactive } = entry;
   const isOwn = playerId === id;
+  const valueText = <Text variant="numberSmall">{formatNumber(value)}</Text>;
   const caption = isCoach ? describeActivity(entry, today) : isOwn && 'You';
 
   return (
@@ -35,16 +36,23 @@ export function LeaderboardRow({ entry, unit, today }) {
         </Text>
         <PlayerAvatar player={entry} ringColor={getMedalColor(entry)} />
         <Column fill>
-          <Text variant="rowTitle">{playerName}</Text>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {playerName}
+          </Text>
           {caption && (
             <Text variant="caption" color={isInactive ? 'warning' : 'textMuted'}>
               {caption}
             </Text>
           )}
         </Column>
-        <Text variant="numberSmall">{formatNumber(value)}</Text>
+        {!isInactive && valueText}
       </Touchable>
-      {isInactive && <NudgeButton player={entry} variant="onTint" />}
+      {isInactive && (
+        <Row gap={10}>
+          <NudgeButton player={entry} variant="onTint" />
+          {valueText}
+        </Row>
+      )}
     </Card>
   );
 }

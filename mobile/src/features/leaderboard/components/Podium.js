@@ -45,7 +45,7 @@ function PodiumStep({ entry, unit, isTied }) {
     >
       {isFirst && <Icon name="crown" size={26} color="hitting" />}
       <PlayerAvatar player={entry} size={isFirst ? 68 : 56} ringColor={getMedalColor(entry)} />
-      <Text variant="chip" numberOfLines={1} style={styles.name}>
+      <Text variant="chip" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
         {abbreviateName(playerName)}
       </Text>
       <View

@@ -29,6 +29,12 @@ export function GroupPicker({ form }) {
   const isEveryone = allIds.length > 0 && allIds.every((id) => playerIds.includes(id));
   const isGroup = playerIds.length > 1;
 
+  function changePlayers(ids) {
+    // Equipment belongs to one player.
+    form.setValue('equipment', null);
+    onChange(ids);
+  }
+
   return (
     <Field
       errorMessage={errorMessage ?? (errors.entries && 'Check the numbers beside the players.')}
@@ -47,7 +53,7 @@ export function GroupPicker({ form }) {
           title="Everyone"
           role="checkbox"
           isSelected={isEveryone}
-          onPress={() => onChange(isEveryone ? [] : allIds)}
+          onPress={() => changePlayers(isEveryone ? [] : allIds)}
         />
       </Row>
       {isOpen && (
@@ -68,7 +74,7 @@ export function GroupPicker({ form }) {
               <PlayerChecklist
                 players={players}
                 selectedIds={playerIds}
-                onChange={onChange}
+                onChange={changePlayers}
                 renderDetails={(player) =>
                   isGroup && <PlayerEntryFields form={form} player={player} />
                 }
@@ -118,6 +124,7 @@ function PlayerEntryFields({ form, player }) {
           name={`entries.${player.id}.metricValue`}
           label={`${METRICS[groupMetric].label} for ${player.displayName}`}
           isLabelHidden
+          placeholder={METRICS[groupMetric].shortLabel}
           unit={METRICS[groupMetric].unit}
           inputMode="decimal"
           fill

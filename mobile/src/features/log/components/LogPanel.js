@@ -21,7 +21,7 @@ import { SessionDetailFields } from '../../sessions/components/SessionDetailFiel
 import { METRIC_NAMES } from '../../sessions/metrics';
 import { GroupPicker } from './GroupPicker';
 
-const DETAIL_FIELDS = [...METRIC_NAMES, 'equipment', 'notes', 'performedAt'];
+const DETAIL_FIELDS = [...METRIC_NAMES, 'notes', 'performedAt'];
 
 /** The reps and Save for the selected drill, within reach of the thumb. */
 export function LogPanel({ form, drill, playerId, onSave }) {

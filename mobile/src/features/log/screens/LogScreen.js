@@ -13,6 +13,7 @@ import { useToday } from '../../../utils/clock';
 import { formatCount } from '../../../utils/format';
 import { useMembership } from '../../account/AccountContext';
 import { useDrillFilter } from '../../drills/drillFilter';
+import { useEquipmentQuery } from '../../equipment/queries';
 import { usePlayerStatsQuery, useRecentDrills } from '../../players/queries';
 import { usePlayersQuery } from '../../roster/queries';
 import { mapMetrics } from '../../sessions/metrics';
@@ -33,6 +34,7 @@ export function LogScreen({ navigation, route }) {
   const playerIds = useWatch({ control: form.control, name: 'playerIds' });
   const playerId = playerIds.length === 1 ? playerIds[0] : undefined;
   const recentDrills = useRecentDrills(playerId);
+  const { data: equipment } = useEquipmentQuery(playerId);
   const filter = useDrillFilter();
   const [drill, setDrill] = useState(null);
 
@@ -44,6 +46,9 @@ export function LogScreen({ navigation, route }) {
       {
         ...form.getValues(),
         ...mapMetrics(() => ''),
+        equipment:
+          equipment?.find(({ id, archived }) => id === lastSession?.equipmentId && !archived) ??
+          null,
         reps: String(lastSession?.reps ?? nextDrill.defaultReps),
       },
       { keepDefaultValues: true },

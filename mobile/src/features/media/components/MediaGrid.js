@@ -15,8 +15,6 @@ import { radius, sizes } from '../../../theme/tokens';
 import { findMediaProblem } from '../mediaFiles';
 import { MediaThumbnail } from './MediaThumbnail';
 
-const TILE_SIZE = 80;
-
 /** Thumbnails, and while `remainingCount` is above zero, the tiles that add more. */
 export function MediaGrid({ items, remainingCount, isVideoOnly, onAdd, onOpen, onRemove }) {
   const styles = useStyles();
@@ -46,57 +44,66 @@ export function MediaGrid({ items, remainingCount, isVideoOnly, onAdd, onOpen, o
 
   return (
     <Column gap={12}>
-      <Row gap={10} wrap>
-        {items.map((item, index) => {
-          const thumbnail = <MediaThumbnail item={item} style={styles.tile} />;
-          return (
-            <View key={item.id ?? index}>
-              {onOpen ? (
-                <Touchable label={`Open ${item.kind} ${index + 1}`} onPress={() => onOpen(index)}>
-                  {thumbnail}
-                </Touchable>
-              ) : (
-                thumbnail
-              )}
-              {onRemove && (
-                <Touchable
-                  label={`Remove ${item.kind} ${index + 1}`}
-                  onPress={() => onRemove(item)}
-                  style={styles.removeTarget}
-                >
-                  <View style={styles.removeMark}>
-                    <Icon name="close" size={14} color="background" />
-                  </View>
-                </Touchable>
-              )}
-            </View>
-          );
-        })}
-        {remainingCount > 0 && (
-          <>
-            {!isVideoOnly && (
-              <AddTile
-                icon="camera-outline"
-                title="Photo"
-                label="Take a photo"
-                onPress={() => capture('photo')}
-              />
-            )}
+      {items.length > 0 && (
+        <Row gap={10} wrap>
+          {items.map((item, index) => {
+            const isFullWidth = index === 0 && items.length % 2 === 1;
+            const largeStyle = isFullWidth ? styles.fullWidthThumbnail : styles.halfWidthThumbnail;
+            const thumbnail = (
+              <MediaThumbnail item={item} style={onOpen ? largeStyle : styles.smallThumbnail} />
+            );
+            return (
+              <View
+                key={item.id ?? index}
+                style={onOpen && { flexGrow: 1, flexBasis: isFullWidth ? '100%' : '40%' }}
+              >
+                {onOpen ? (
+                  <Touchable label={`Open ${item.kind} ${index + 1}`} onPress={() => onOpen(index)}>
+                    {thumbnail}
+                  </Touchable>
+                ) : (
+                  thumbnail
+                )}
+                {onRemove && (
+                  <Touchable
+                    label={`Remove ${item.kind} ${index + 1}`}
+                    onPress={() => onRemove(item)}
+                    style={styles.removeTarget}
+                  >
+                    <View style={styles.removeMark}>
+                      <Icon name="close" size={14} color="background" />
+                    </View>
+                  </Touchable>
+                )}
+              </View>
+            );
+          })}
+        </Row>
+      )}
+      {remainingCount > 0 && (
+        <Row gap={10} align="stretch">
+          {!isVideoOnly && (
             <AddTile
-              icon="video-outline"
-              title="Video"
-              label="Record a video"
-              onPress={() => capture('video')}
+              icon="camera-outline"
+              title="Photo"
+              label="Take a photo"
+              onPress={() => capture('photo')}
             />
-            <AddTile
-              icon="image-outline"
-              title="Library"
-              label="Choose from library"
-              onPress={pickFromLibrary}
-            />
-          </>
-        )}
-      </Row>
+          )}
+          <AddTile
+            icon="video-outline"
+            title="Video"
+            label="Record a video"
+            onPress={() => capture('video')}
+          />
+          <AddTile
+            icon="image-outline"
+            title="Library"
+            label="Choose from library"
+            onPress={pickFromLibrary}
+          />
+        </Row>
+      )}
       {problemCode && (
         <Notice tone="warning" icon="alert-outline" title={describeError({ code: problemCode })}>
           {['camera_denied', 'library_denied'].includes(problemCode) && (
@@ -116,7 +123,7 @@ function AddTile({ icon, title, label, onPress }) {
   const styles = useStyles();
 
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.tile, styles.addTile]}>
+    <Touchable label={label} onPress={onPress} style={styles.addTile}>
       <Icon name={icon} size={24} color="textMuted" />
       <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.4}>
         {title}
@@ -126,8 +133,12 @@ function AddTile({ icon, title, label, onPress }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  tile: { width: TILE_SIZE, height: TILE_SIZE },
+  smallThumbnail: { width: 80, height: 80 },
+  halfWidthThumbnail: { height: 130 },
+  fullWidthThumbnail: { height: 200 },
   addTile: {
+    flex: 1,
+    paddingVertical: 10,
     gap: 2,
     alignItems: 'center',
     justifyContent: 'center',

@@ -65,7 +65,7 @@ export function CompletionGrid({ plan }) {
                 onPress={() => setOpenRow(row)}
               >
                 <Row gap={4} style={styles.row}>
-                  <Text variant="chip" numberOfLines={1} fill>
+                  <Text variant="chip" numberOfLines={1} maxFontSizeMultiplier={1.4} fill>
                     {abbreviateName(row.playerName)}
                   </Text>
                   <CompletionCells days={row.days} today={today} />

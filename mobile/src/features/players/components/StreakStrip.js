@@ -83,7 +83,7 @@ export function StreakStrip({ stats: { currentStreak, activeDays, today } }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: 10, paddingLeft: 12 },
   caption: { marginTop: -4 },
-  week: { flexGrow: 1, flexBasis: 144 },
+  week: { flexGrow: 1, flexBasis: 140 },
   day: {
     flex: 1,
     maxWidth: 28,

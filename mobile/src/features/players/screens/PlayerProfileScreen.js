@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { PlayerAvatar } from '../../../components/Avatar';
 import { RowGroup } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
 import { BackHeader } from '../../../components/Header';
 import { LinkRow } from '../../../components/LinkRow';
 import { QueryScreen } from '../../../components/QueryScreen';
@@ -45,15 +48,46 @@ export function PlayerProfileScreen({ route }) {
               <ArmCareRow playerId={playerId} />
             </RowGroup>
           )}
-          <PersonalBestSection stats={stats} />
-          <WeeklyRepsCard weeklyReps={stats.weeklyReps} />
-          <CategoryBalanceCard categoryReps={stats.categoryReps} />
-          <ActivityCalendar stats={stats} />
-          <MilestoneSection stats={stats} />
-          {stats.sessionCount > 0 && <RecentSessions stats={stats} />}
+          {stats.sessionCount > 0 ? (
+            <ProgressSections stats={stats} />
+          ) : (
+            <NoProgress playerId={playerId} />
+          )}
         </>
       )}
     </QueryScreen>
+  );
+}
+
+function ProgressSections({ stats }) {
+  return (
+    <>
+      <PersonalBestSection stats={stats} />
+      <WeeklyRepsCard weeklyReps={stats.weeklyReps} />
+      <CategoryBalanceCard categoryReps={stats.categoryReps} />
+      <ActivityCalendar stats={stats} />
+      <MilestoneSection stats={stats} />
+      <RecentSessions stats={stats} />
+    </>
+  );
+}
+
+function NoProgress({ playerId }) {
+  const navigation = useNavigation();
+  const canLog = useMembership().canActFor(playerId);
+
+  return (
+    <EmptyState
+      icon="chart-line"
+      title="No sessions yet"
+      message="Bests, charts and milestones start with the first session."
+      action={
+        canLog && {
+          title: 'Log a session',
+          onPress: () => navigation.popTo('Tabs', { screen: 'Log' }),
+        }
+      }
+    />
   );
 }
 

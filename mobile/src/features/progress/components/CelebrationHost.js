@@ -88,7 +88,7 @@ function Celebration({ achievement: { heading, icon, value, unit, caption }, onD
     >
       <Confetti />
       <Animated.View style={[styles.card, popStyle]}>
-        <Seam size={110} color="onAccent" opacity={0.16} />
+        <Seam size={80} color="onAccent" opacity={0.16} />
         <Icon name={icon} size={48} color="onAccent" />
         <Text variant="title" color="onAccent" align="center">
           {heading}

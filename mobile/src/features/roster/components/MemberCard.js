@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Seam } from '../../../components/artwork';
 import { MemberAvatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
-import { IconButton } from '../../../components/Button';
+import { TextButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { sizes } from '../../../theme/tokens';
 import { describePlayer, ROLE_LABELS } from '../members';
 
 export function MemberCard({ member, editLabel, onEdit }) {
@@ -14,26 +16,28 @@ export function MemberCard({ member, editLabel, onEdit }) {
   );
 
   return (
-    <Card>
+    <Card gap={2} style={styles.card}>
+      <Seam size={84} color="accent" opacity={0.35} />
       <Row>
         <MemberAvatar member={member} size={60} ringColor="accent" />
-        <Column gap={2} align="flex-start" fill>
-          <Text variant="cardTitle" style={styles.line}>
-            {member.displayName}
-          </Text>
+        <Column fill>
+          <Text variant="cardTitle">{member.displayName}</Text>
           {details.map((detail) => (
-            <Text key={detail} variant="caption" color="textMuted" style={styles.line}>
+            <Text key={detail} variant="caption" color="textMuted">
               {detail}
             </Text>
           ))}
-          <View style={styles.badge}>
-            <Badge title={ROLE_LABELS[member.role]} tone="accent" />
-          </View>
         </Column>
-        {onEdit && <IconButton icon="pencil-outline" label={editLabel} onPress={onEdit} />}
+      </Row>
+      <Row justify="space-between" style={styles.footer}>
+        <Badge title={ROLE_LABELS[member.role]} tone="accent" />
+        {onEdit && <TextButton title={editLabel} onPress={onEdit} />}
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ line: { maxWidth: '100%' }, badge: { marginTop: 4 } });
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', paddingBottom: 6 },
+  footer: { minHeight: sizes.touchTarget },
+});

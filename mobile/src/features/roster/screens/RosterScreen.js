@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MemberAvatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
@@ -6,12 +8,15 @@ import { Button, TextButton } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { BackHeader } from '../../../components/Header';
+import { Row } from '../../../components/Layout';
 import { LinkRow } from '../../../components/LinkRow';
 import { Notice } from '../../../components/Notice';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { QueryView } from '../../../components/QueryView';
 import { Section } from '../../../components/Section';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { toOptions } from '../../../utils/collections';
 import { formatCount, joinDetails } from '../../../utils/format';
 import { useMembership } from '../../account/AccountContext';
@@ -135,17 +140,32 @@ function InviteList({ invites }) {
   return (
     <RowGroup>
       {invites.map((invite) => (
-        <LinkRow
-          key={invite.id}
-          title={invite.email}
-          subtitle={joinDetails(ROLE_LABELS[invite.role], describeInviteExpiry(invite))}
-          accessibilityHint={describeInviteStatus(invite).title}
-          trailing={<Badge {...describeInviteStatus(invite)} />}
-          routeName="InviteDetail"
-          params={{ inviteId: invite.id }}
-        />
+        <InviteRow key={invite.id} invite={invite} />
       ))}
     </RowGroup>
+  );
+}
+
+function InviteRow({ invite }) {
+  const navigation = useNavigation();
+  const status = describeInviteStatus(invite);
+  const details = joinDetails(ROLE_LABELS[invite.role], describeInviteExpiry(invite));
+
+  return (
+    <Touchable
+      label={`${invite.email}, ${details}`}
+      accessibilityHint={status.title}
+      onPress={() => navigation.navigate('InviteDetail', { inviteId: invite.id })}
+      style={styles.invite}
+    >
+      <Text variant="rowTitle">{invite.email}</Text>
+      <Row gap={8}>
+        <Text variant="caption" color="textMuted" fill>
+          {details}
+        </Text>
+        <Badge {...status} />
+      </Row>
+    </Touchable>
   );
 }
 
@@ -156,3 +176,5 @@ function describeMember(member, members) {
     return joinDetails(member.position, !member.hasUser && 'No sign-in yet');
   return ROLE_LABELS[member.role];
 }
+
+const styles = StyleSheet.create({ invite: { paddingVertical: 12 } });

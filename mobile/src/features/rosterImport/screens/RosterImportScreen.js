@@ -23,7 +23,7 @@ export function RosterImportScreen({ navigation }) {
   const [fileErrorMessage, setFileErrorMessage] = useState(null);
   // The server reports a problem with pasted rows on the field `file`.
   const form = useValidatedForm(schema, { file: '' });
-  const openPreview = ({ rows }) => navigation.navigate('RosterPreview', { rows });
+  const openPreview = (preview) => navigation.navigate('RosterPreview', preview);
 
   async function chooseFile() {
     setFileErrorMessage(null);

@@ -13,6 +13,7 @@ import { PreviewRowSheet } from '../components/PreviewRowSheet';
 import { useImportRoster } from '../queries';
 
 export function RosterPreviewScreen({ navigation, route }) {
+  const { skippedRows } = route.params;
   const importRoster = useImportRoster();
   const contentStyle = useContentStyle();
   const [rows, setRows] = useState(route.params.rows);
@@ -45,6 +46,14 @@ export function RosterPreviewScreen({ navigation, route }) {
       <FlatList
         data={rows}
         contentContainerStyle={contentStyle}
+        ListHeaderComponent={
+          skippedRows.length > 0 ? (
+            <Notice
+              title={`Left out ${formatCount(skippedRows.length, 'line')} with no player`}
+              message={skippedRows.join('\n')}
+            />
+          ) : null
+        }
         renderItem={({ item, index }) => (
           <PreviewRowCard
             row={item}

@@ -33,6 +33,7 @@ export function RepsStepper({ form, drillName }) {
           icon="minus"
           label="One rep fewer"
           size={56}
+          isRaised
           onPress={() => setReps(reps - 1)}
         />
         <Column fill>
@@ -58,7 +59,13 @@ export function RepsStepper({ form, drillName }) {
             {errorMessage ?? `${pluralizeNoun(reps, 'rep')} of ${drillName}`}
           </Text>
         </Column>
-        <IconButton icon="plus" label="One rep more" size={56} onPress={() => setReps(reps + 1)} />
+        <IconButton
+          icon="plus"
+          label="One rep more"
+          size={56}
+          isRaised
+          onPress={() => setReps(reps + 1)}
+        />
       </Row>
       <Row gap={8} role="radiogroup">
         {PRESETS.map((preset) => (

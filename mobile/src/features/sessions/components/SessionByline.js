@@ -29,7 +29,9 @@ export function SessionByline({ session, isTimeExact }) {
     <Row gap={10} style={styles.identity}>
       <PlayerAvatar player={session} />
       <Column fill>
-        <Text variant="rowTitle">{session.playerName}</Text>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {session.playerName}
+        </Text>
         <Text variant="caption" color="textMuted">
           {caption}
         </Text>

@@ -10,7 +10,7 @@ import { PickerField } from '../../../components/form/TextField';
 import { BackHeader } from '../../../components/Header';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { Screen, ScrollContent } from '../../../components/Screen';
-import { enqueueSessionEdit } from '../../../sync/queueActions';
+import { enqueueSessionEdit, isFieldWrite } from '../../../sync/queueActions';
 import { pickChanges } from '../../../utils/collections';
 import { CATEGORIES, toDrillSummary } from '../../drills/categories';
 import { DrillPickerSheet } from '../../drills/components/DrillPickerSheet';
@@ -53,7 +53,10 @@ function EditSessionForm({ initialSession }) {
   async function saveChanges(values) {
     const { body, labels } = toSessionFields(values.drill, values);
     const changes = pickChanges(session, body);
-    if (Object.keys(changes).length > 0) {
+    const isRejected = session.pendingWrites?.some(
+      (write) => isFieldWrite(write) && write.status === 'rejected',
+    );
+    if (isRejected || Object.keys(changes).length > 0) {
       showSaveToast(
         await dispatch(enqueueSessionEdit(session.id, { body: changes, labels })),
         'Changes saved.',
