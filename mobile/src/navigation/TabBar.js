@@ -68,6 +68,6 @@ const useStyles = createStyleHook((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, minWidth: 'auto', gap: 2, paddingTop: 8, alignItems: 'center' },
+  tab: { flex: 1, gap: 2, paddingTop: 8, alignItems: 'center' },
   indicator: { width: 18, height: 3, borderRadius: 2, backgroundColor: colors.accent },
 }));
