@@ -9,9 +9,9 @@ export default createPlaywrightConfig({
     { name: 'light', use: { colorScheme: 'light' } },
     {
       name: 'narrow',
-      grep: /@narrow/,
+      grep: /@layout/,
       use: { colorScheme: 'dark', viewport: { width: 320, height: 693 }, hasLongNames: true },
     },
-    { name: 'large-text', grep: /@narrow/, use: { colorScheme: 'light', fontScale: 2 } },
+    { name: 'large-text', grep: /@layout/, use: { colorScheme: 'light', fontScale: 2 } },
   ],
 });

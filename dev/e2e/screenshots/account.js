@@ -2,7 +2,7 @@ import { defineScenarios } from '../support/scenarios.js';
 import { runSteps } from '../support/steps.js';
 
 defineScenarios([
-  { name: 'me-player', user: 'player', steps: runSteps('Me'), hasNarrowVariant: true },
+  { name: 'me-player', user: 'player', steps: runSteps('Me'), hasLayoutVariants: true },
   { name: 'me-admin', user: 'admin', steps: runSteps('Me') },
   { name: 'me-parent', user: 'parent', steps: runSteps('Me') },
   { name: 'switcher', user: 'coach', steps: runSteps(/switch profile/) },
@@ -16,7 +16,7 @@ defineScenarios([
     name: 'pairing',
     user: 'player',
     steps: runSteps('Me', /^Pair a child/, 'Get a pairing code'),
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   { name: 'delete-account', user: 'player', steps: runSteps('Me', 'Delete account') },
 ]);

@@ -4,8 +4,8 @@ import { goOffline, runSteps, waitForText } from '../support/steps.js';
 const MATEO_SESSION = /^Tee work, 50 reps/;
 
 defineScenarios([
-  { name: 'player', user: 'player', hasNarrowVariant: true },
-  { name: 'coach', user: 'coach', hasNarrowVariant: true },
+  { name: 'player', user: 'player', hasLayoutVariants: true },
+  { name: 'coach', user: 'coach', hasLayoutVariants: true },
   {
     name: 'parent',
     user: 'parent',
@@ -25,14 +25,14 @@ defineScenarios([
     name: 'notifications',
     user: 'player',
     steps: runSteps(/^Notifications/),
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   {
     name: 'session',
     user: 'player',
     steps: runSteps(MATEO_SESSION),
     isLongPage: true,
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   { name: 'session-offline', user: 'player', steps: runSteps(goOffline, MATEO_SESSION) },
   { name: 'edit-session', user: 'player', steps: runSteps(MATEO_SESSION, 'Edit session') },
@@ -41,7 +41,7 @@ defineScenarios([
     name: 'video',
     user: 'admin',
     steps: runSteps(MATEO_SESSION, /^At 0:0/),
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   { name: 'photo', user: 'player', steps: runSteps(MATEO_SESSION, 'Open photo 2') },
   { name: 'write-feedback', user: 'admin', steps: runSteps(MATEO_SESSION, 'Add feedback') },

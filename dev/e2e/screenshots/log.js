@@ -24,12 +24,12 @@ const saveWithPhoto = runSteps(
 );
 
 defineScenarios([
-  { name: 'todays-work', user: 'player', steps: runSteps('Log'), hasNarrowVariant: true },
+  { name: 'todays-work', user: 'player', steps: runSteps('Log'), hasLayoutVariants: true },
   {
     name: 'drill-selected',
     user: 'player',
     steps: runSteps('Log', /^Tee work,/),
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   {
     name: 'add-details',
@@ -41,7 +41,7 @@ defineScenarios([
       attachPhoto,
       enterText('Exit velocity', '85'),
     ),
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   {
     name: 'celebration',
@@ -60,7 +60,7 @@ defineScenarios([
     user: createEmptyTeamUser('player'),
     steps: runSteps('Log', /^Batting practice,/, enterText('Reps', '0'), 'Save'),
   },
-  { name: 'rest-warning', user: 'jordan', steps: chooseDrill('Bullpen'), hasNarrowVariant: true },
+  { name: 'rest-warning', user: 'jordan', steps: chooseDrill('Bullpen'), hasLayoutVariants: true },
   {
     name: 'camera-denied',
     user: 'player',
@@ -80,7 +80,7 @@ defineScenarios([
     name: 'queued',
     user: 'player',
     steps: runSteps(goOffline, saveWithPhoto),
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   {
     name: 'uploading',
@@ -106,13 +106,13 @@ defineScenarios([
     name: 'group',
     user: 'admin',
     steps: runSteps(chooseDrill('Long toss'), 'Everyone'),
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   {
     name: 'group-exceptions',
     user: 'admin',
     steps: runSteps(chooseDrill('60-yard dash'), 'Everyone', /^Players,/, 'Rep time'),
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   {
     name: 'date-picker',

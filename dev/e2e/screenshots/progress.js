@@ -2,24 +2,24 @@ import { createEmptyTeamUser, defineScenarios } from '../support/scenarios.js';
 import { goOffline, runSteps } from '../support/steps.js';
 
 defineScenarios([
-  { name: 'leaderboard', user: 'luis', steps: runSteps('Leaderboard'), hasNarrowVariant: true },
+  { name: 'leaderboard', user: 'luis', steps: runSteps('Leaderboard'), hasLayoutVariants: true },
   { name: 'leaderboard-empty', user: createEmptyTeamUser('admin'), steps: runSteps('Leaderboard') },
   { name: 'leaderboard-offline', user: 'player', steps: runSteps(goOffline, 'Leaderboard') },
-  { name: 'goals', user: 'player', steps: runSteps('Goals'), hasNarrowVariant: true },
+  { name: 'goals', user: 'player', steps: runSteps('Goals'), hasLayoutVariants: true },
   { name: 'goals-finished', user: 'admin', steps: runSteps('Goals', 'Finished') },
   { name: 'goals-empty', user: createEmptyTeamUser('coach'), steps: runSteps('Goals') },
   {
     name: 'goal',
     user: 'player',
     steps: runSteps('Goals', /Conditioning challenge/),
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   {
     name: 'goal-form',
     user: 'admin',
     steps: runSteps('Goals', 'New goal', 'Category focus', 'Save goal'),
   },
-  { name: 'linked-players', user: 'parent', steps: runSteps('Players'), hasNarrowVariant: true },
+  { name: 'linked-players', user: 'parent', steps: runSteps('Players'), hasLayoutVariants: true },
   { name: 'access-denied', user: 'parent', steps: runSteps(/^Jordan Pike/) },
   {
     name: 'metric-history',
@@ -30,7 +30,7 @@ defineScenarios([
     name: 'arm-care',
     user: 'jordan',
     steps: runSteps(/day streak/, /^Arm care/),
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   { name: 'history', user: 'player', steps: runSteps(/day streak/, /^Full history/) },
   {
@@ -38,14 +38,14 @@ defineScenarios([
     user: 'admin',
     steps: runSteps('Leaderboard'),
     isLongPage: true,
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   {
     name: 'profile',
     user: 'player',
     steps: runSteps(/day streak/),
     isLongPage: true,
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   {
     name: 'profile-empty',
@@ -58,6 +58,6 @@ defineScenarios([
     user: 'admin',
     steps: runSteps(/^Analytics/),
     isLongPage: true,
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
 ]);

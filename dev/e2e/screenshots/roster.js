@@ -2,6 +2,7 @@ import { defineScenarios } from '../support/scenarios.js';
 import { enterText, pickFile, runSteps } from '../support/steps.js';
 
 const ROSTER_TEXT = [
+  'Spring roster',
   'Name,Jersey,Email,Parent email',
   'Iris Tanaka,5,iris@example.com,tanaka@example.com',
   'Gus Moreno,ten,,moreno@example.com',
@@ -16,15 +17,20 @@ const previewRoster = runSteps(
 );
 
 defineScenarios([
-  { name: 'members', user: 'admin', steps: runSteps('Roster'), hasNarrowVariant: true },
-  { name: 'invites', user: 'admin', steps: runSteps('Roster', /^Invites/), hasNarrowVariant: true },
+  { name: 'members', user: 'admin', steps: runSteps('Roster'), hasLayoutVariants: true },
+  {
+    name: 'invites',
+    user: 'admin',
+    steps: runSteps('Roster', /^Invites/),
+    hasLayoutVariants: true,
+  },
   { name: 'invite', user: 'admin', steps: runSteps('Roster', /^Invites/, /^riley@/) },
   {
     name: 'invite-form',
     user: 'admin',
     steps: runSteps('Roster', 'Invite by email', 'Parent', 'Eli Nakamura'),
   },
-  { name: 'member', user: 'admin', steps: runSteps('Roster', /^Mateo/), hasNarrowVariant: true },
+  { name: 'member', user: 'admin', steps: runSteps('Roster', /^Mateo/), hasLayoutVariants: true },
   { name: 'edit-member', user: 'admin', steps: runSteps('Roster', /^Mateo/, 'Edit member') },
   { name: 'add-player', user: 'admin', steps: runSteps('Roster', 'Add a player with no email') },
   { name: 'removed', user: 'admin', steps: runSteps('Roster', 'Removed members') },
@@ -33,7 +39,7 @@ defineScenarios([
     user: 'admin',
     steps: runSteps('Roster', 'Import from a spreadsheet', pickFile('Choose a CSV file', WORKBOOK)),
   },
-  { name: 'import-preview', user: 'admin', steps: previewRoster, hasNarrowVariant: true },
+  { name: 'import-preview', user: 'admin', steps: previewRoster, hasLayoutVariants: true },
   { name: 'import-row', user: 'admin', steps: runSteps(previewRoster, 'Edit Gus Moreno') },
   {
     name: 'import-done',

@@ -19,7 +19,7 @@ function signIn(email) {
 const signInAsInvitee = (context) => signIn(context.demo.pendingInvite.email)(context);
 
 defineScenarios([
-  { name: 'sign-in', hasNarrowVariant: true },
+  { name: 'sign-in', hasLayoutVariants: true },
   { name: 'no-invite', steps: requestCode('stranger@example.com') },
   { name: 'unreachable', steps: runSteps(goOffline, requestCode('mateo@example.com')) },
   {
@@ -35,7 +35,7 @@ defineScenarios([
   {
     name: 'access-request',
     steps: runSteps('Request access', 'Send request'),
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   {
     name: 'access-request-sent',
@@ -54,7 +54,7 @@ defineScenarios([
     name: 'accept-invite',
     steps: runSteps(openInvite, signInAsInvitee, waitForText('Jersey number')),
     isLongPage: true,
-    hasNarrowVariant: true,
+    hasLayoutVariants: true,
   },
   {
     name: 'wrong-email',

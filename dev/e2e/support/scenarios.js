@@ -13,7 +13,7 @@ import { test } from './fixtures.js';
  * @property {(context: object) => Promise<unknown>} [beforeLaunch]
  * @property {(context: object) => Promise<unknown>} [steps]
  * @property {boolean} [isLongPage] Captures the whole scroll view.
- * @property {boolean} [hasNarrowVariant] Also captures at 320 points wide, with long names.
+ * @property {boolean} [hasLayoutVariants] Also captures at 320 points wide, with long names.
  */
 
 /** Returns a scenario's `user`: a member with `role` on a new team that has no sessions. */
@@ -45,8 +45,8 @@ async function saveScreenshot(image, testInfo) {
 
 /** @param {Scenario[]} scenarios */
 export function defineScenarios(scenarios) {
-  for (const { name, user, beforeLaunch, steps, isLongPage, hasNarrowVariant } of scenarios) {
-    const tag = hasNarrowVariant ? ['@narrow'] : [];
+  for (const { name, user, beforeLaunch, steps, isLongPage, hasLayoutVariants } of scenarios) {
+    const tag = hasLayoutVariants ? ['@layout'] : [];
 
     test(name, { tag }, async ({ device, backend, demo, createTestTeam }, testInfo) => {
       const context = { page: device.page, device, backend, demo, createTestTeam };
