@@ -12,7 +12,7 @@ use crate::config::Config;
 use crate::infrastructure::clock::Clock;
 use crate::infrastructure::database::migrate_database;
 use crate::infrastructure::event_bus::start_event_listener;
-use crate::jobs::{queue, scheduler};
+use crate::jobs::{abandoned_files, queue, scheduler};
 use crate::router::create_router;
 use crate::state::{AppState, create_state};
 
@@ -33,6 +33,7 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
     start_event_listener(state.clone()).await?;
     let mut job_scheduler = scheduler::start_scheduler(&state).await?;
     let worker = tokio::spawn(queue::run_worker(state.clone()));
+    tokio::spawn(abandoned_files::run_hourly_deletion(state.config.media_store_url.clone()));
     tracing::info!(address = %listener.local_addr()?, "listening");
     let server = tokio::spawn(serve_requests(listener, state.clone()));
 

@@ -1,6 +1,7 @@
 //! Media files in `object_store`. Each storage key names a full file and a thumbnail.
 
 use std::ops::Range;
+use std::path::PathBuf;
 use std::sync::Arc;
 
 use anyhow::{Context, anyhow, bail};
@@ -113,6 +114,19 @@ impl MediaStore {
             })
             .boxed()
     }
+}
+
+/// Returns the directories of a local store, and none for S3.
+pub fn list_local_directories(url: &Url) -> Vec<PathBuf> {
+    let Some(root) = url.to_file_path().ok().filter(|_| url.scheme() == "file") else {
+        return Vec::new();
+    };
+    [Variant::Full, Variant::Thumbnail].map(|variant| root.join(variant.directory())).into()
+}
+
+/// The local store writes `{key}#{number}` and then renames it. It never lists or deletes that file.
+pub fn is_partial_file(file_name: &str) -> bool {
+    file_name.split_once('#').is_some_and(|(key, _)| Uuid::try_parse(key).is_ok())
 }
 
 fn open_object_store(url: &Url) -> anyhow::Result<Arc<dyn ObjectStore>> {

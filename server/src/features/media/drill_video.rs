@@ -1,7 +1,7 @@
 use super::Media;
 use super::processor::MediaContent;
 use super::storage::{delete_media_where, find_repeated_upload, finish_upload, store_files};
-use super::upload::{MediaUpload, receive_upload};
+use super::upload::{MediaUpload, discard_upload, receive_upload};
 use crate::features::drills::queries::find_editable_drill;
 use crate::features::sessions::tombstones::record_tombstone;
 use crate::http::extract::Multipart;
@@ -20,7 +20,10 @@ pub async fn upload_drill_video(
     Path(drill_id): Path<Uuid>,
     multipart: Multipart,
 ) -> ApiResult<(StatusCode, Json<Media>)> {
-    find_editable_drill(&state.database, &caller, drill_id).await?;
+    if let Err(error) = find_editable_drill(&state.database, &caller, drill_id).await {
+        discard_upload(multipart).await;
+        return Err(error);
+    }
     let upload = receive_upload(multipart).await?;
     let processed = state.media_processor.process_file(upload.file).await?;
     if matches!(processed.content, MediaContent::Photo { .. }) {

@@ -14,6 +14,7 @@ use axum::extract::DefaultBodyLimit;
 pub use download::MediaFileName;
 pub use processor::MediaProcessor;
 pub use storage::delete_media_where;
+pub use video::REMUXED_FILE_PREFIX;
 
 use crate::prelude::*;
 

@@ -1,5 +1,5 @@
-use std::io::Cursor;
-use std::path::Path;
+use std::fs::File;
+use std::io::{Cursor, Read, Seek};
 
 use anyhow::Context;
 use image::codecs::jpeg::JpegEncoder;
@@ -19,15 +19,18 @@ const MAX_STORED_EDGE_PIXELS: u32 = 4096;
 const JPEG_QUALITY: u8 = 85;
 
 /// Re-encodes the photo upright, which drops all of its metadata, the location included.
-pub fn process_photo(path: &Path) -> ApiResult<ProcessedMedia> {
-    let byte_size = path.metadata()?.len();
+pub fn process_photo(mut file: File) -> ApiResult<ProcessedMedia> {
+    let byte_size = file.metadata()?.len();
     if byte_size > MAX_PHOTO_BYTES {
         return Err(ApiError::rejected_file(
             "photo_too_large",
             format!("a photo must be at most 20 MiB, got {byte_size} bytes"),
         ));
     }
-    let photo = shrink_to_fit(decode_upright(&std::fs::read(path)?)?, MAX_STORED_EDGE_PIXELS);
+    let mut bytes = Vec::new();
+    file.rewind()?;
+    file.read_to_end(&mut bytes)?;
+    let photo = shrink_to_fit(decode_upright(&bytes)?, MAX_STORED_EDGE_PIXELS);
     let jpeg = encode_jpeg(&photo)?;
     let thumbnail_jpeg = encode_jpeg(&shrink_to_fit(photo, THUMBNAIL_EDGE_PIXELS))?;
     Ok(ProcessedMedia { content: MediaContent::Photo { jpeg }, thumbnail_jpeg })

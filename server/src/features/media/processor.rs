@@ -1,9 +1,9 @@
 //! Detects an upload's type from its bytes, and rewrites it without metadata.
 
-use std::path::Path;
+use std::fs::File;
 
 use tempfile::TempPath;
-use tokio::io::AsyncReadExt;
+use tokio::io::{AsyncReadExt, AsyncSeekExt};
 
 use super::photo::process_photo;
 use super::video::VideoProcessor;
@@ -38,14 +38,14 @@ impl MediaProcessor {
         self.video_processor.check_programs().await
     }
 
-    pub(super) async fn process_file(&self, file: TempPath) -> ApiResult<ProcessedMedia> {
+    pub(super) async fn process_file(&self, file: File) -> ApiResult<ProcessedMedia> {
         let signature = read_signature(&file).await?;
         if signature.is_empty() {
             return Err(ApiError::rejected_file("media_empty", "file is empty"));
         }
         match infer::get(&signature).map(|file_type| file_type.mime_type()) {
             Some("image/jpeg" | "image/png" | "image/webp") => {
-                self.photo_pool.run_task(move || process_photo(&file)).await?
+                self.photo_pool.run_task(move || process_photo(file)).await?
             }
             Some("video/mp4" | "video/quicktime" | "video/x-m4v") => {
                 self.video_processor.process_video(&file).await
@@ -65,8 +65,10 @@ impl MediaProcessor {
     }
 }
 
-async fn read_signature(path: &Path) -> std::io::Result<Vec<u8>> {
+async fn read_signature(file: &File) -> std::io::Result<Vec<u8>> {
+    let mut reader = tokio::fs::File::from_std(file.try_clone()?);
+    reader.rewind().await?;
     let mut signature = Vec::new();
-    tokio::fs::File::open(path).await?.take(SIGNATURE_BYTES).read_to_end(&mut signature).await?;
+    reader.take(SIGNATURE_BYTES).read_to_end(&mut signature).await?;
     Ok(signature)
 }

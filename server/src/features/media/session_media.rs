@@ -1,6 +1,6 @@
 use super::Media;
 use super::storage::{delete_media_where, find_repeated_upload, finish_upload, store_files};
-use super::upload::{MediaUpload, receive_upload};
+use super::upload::{MediaUpload, discard_upload, receive_upload};
 use crate::features::sessions::queries::{find_editable_session, lock_editable_session};
 use crate::features::sessions::tombstones::record_tombstone;
 use crate::http::extract::Multipart;
@@ -24,7 +24,10 @@ pub async fn upload_session_media(
     Path(session_id): Path<Uuid>,
     multipart: Multipart,
 ) -> ApiResult<(StatusCode, Json<Media>)> {
-    find_editable_session(&state.database, &caller, session_id).await?;
+    if let Err(error) = find_editable_session(&state.database, &caller, session_id).await {
+        discard_upload(multipart).await;
+        return Err(error);
+    }
     let upload = receive_upload(multipart).await?;
     if let Some(item) = check_upload(&state.database, caller.team.id, upload.id, session_id).await?
     {

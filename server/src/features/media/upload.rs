@@ -1,7 +1,9 @@
-//! Receives a multipart upload into a temporary file, so that it is never held in memory.
+//! Receives a multipart upload into a temporary file, so that it is never held in memory. The file
+//! still has its location metadata, so it has no name: it vanishes even if the server is killed.
+
+use std::fs::File;
 
 use axum::extract::multipart::{Field, MultipartError};
-use tempfile::{NamedTempFile, TempPath};
 use tokio::io::{AsyncWriteExt, BufWriter};
 
 use super::video::MAX_VIDEO_BYTES;
@@ -19,7 +21,7 @@ pub struct MediaUpload {
     pub id: Uuid,
     /// The type is detected from the bytes.
     #[schema(value_type = String, format = Binary)]
-    pub file: TempPath,
+    pub file: File,
 }
 
 pub async fn receive_upload(Multipart(mut multipart): Multipart) -> ApiResult<MediaUpload> {
@@ -37,6 +39,12 @@ pub async fn receive_upload(Multipart(mut multipart): Multipart) -> ApiResult<Me
     })
 }
 
+/// Reads a rejected upload to its end. A client that is still sending would otherwise get a reset
+/// connection in place of the response, and send the whole file again.
+pub async fn discard_upload(Multipart(mut multipart): Multipart) {
+    while let Ok(Some(_)) = multipart.next_field().await {}
+}
+
 async fn read_id(mut field: Field<'_>) -> ApiResult<Option<Uuid>> {
     let mut bytes = Vec::new();
     while bytes.len() <= MAX_ID_BYTES
@@ -47,14 +55,14 @@ async fn read_id(mut field: Field<'_>) -> ApiResult<Option<Uuid>> {
     Ok(Uuid::try_parse_ascii(bytes.trim_ascii()).ok())
 }
 
-async fn write_temporary_file(mut field: Field<'_>) -> ApiResult<TempPath> {
-    let (file, path) = NamedTempFile::new()?.into_parts();
-    let mut writer = BufWriter::with_capacity(WRITE_BUFFER_BYTES, tokio::fs::File::from_std(file));
+async fn write_temporary_file(mut field: Field<'_>) -> ApiResult<File> {
+    let file = tokio::fs::File::from_std(tempfile::tempfile()?);
+    let mut writer = BufWriter::with_capacity(WRITE_BUFFER_BYTES, file);
     while let Some(chunk) = field.chunk().await.map_err(map_read_error)? {
         writer.write_all(&chunk).await?;
     }
     writer.flush().await?;
-    Ok(path)
+    Ok(writer.into_inner().into_std().await)
 }
 
 fn map_read_error(error: MultipartError) -> ApiError {

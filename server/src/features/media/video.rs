@@ -1,5 +1,6 @@
+use std::fs::File;
+use std::io::Seek;
 use std::path::{Path, PathBuf};
-use std::process::Stdio;
 use std::time::Duration;
 
 use serde::Deserialize;
@@ -12,12 +13,13 @@ use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 
 pub const MAX_VIDEO_BYTES: u64 = 250 * 1024 * 1024;
+/// FFmpeg opens its output twice to move the index to the front, so that file needs a name.
+pub const REMUXED_FILE_PREFIX: &str = "cagework-remuxed-";
 /// 60 seconds, and a tolerance for recorders that stop late.
 const MAX_DURATION_SEC: f64 = 60.5;
 const PROCESS_TIMEOUT: Duration = Duration::from_secs(120);
 /// Fixes the demuxer and the protocol, so that an upload cannot refer to other files or hosts.
-const INPUT_ARGUMENTS: [&str; 7] =
-    ["-v", "error", "-protocol_whitelist", "file", "-f", "mov", "-i"];
+const INPUT_ARGUMENTS: [&str; 6] = ["-v", "error", "-protocol_whitelist", "file", "-f", "mov"];
 
 #[derive(Deserialize)]
 struct Probe {
@@ -56,8 +58,8 @@ impl VideoProcessor {
         Ok(())
     }
 
-    pub async fn process_video(&self, input: &Path) -> ApiResult<ProcessedMedia> {
-        let byte_size = tokio::fs::metadata(input).await?.len();
+    pub async fn process_video(&self, input: &File) -> ApiResult<ProcessedMedia> {
+        let byte_size = input.metadata()?.len();
         if byte_size > MAX_VIDEO_BYTES {
             return Err(ApiError::rejected_file(
                 "video_too_large",
@@ -68,10 +70,10 @@ impl VideoProcessor {
         let [ProbeStream { codec_name }] = self.probe_video(input).await?.streams;
         let codec_tag = select_codec_tag(&codec_name)?;
 
-        let mp4 = NamedTempFile::new()?.into_temp_path();
+        let (output, mp4) = NamedTempFile::with_prefix(REMUXED_FILE_PREFIX)?.into_parts();
         self.remux_without_metadata(input, &mp4, codec_tag).await?;
         // The header of a fragmented MP4 has the wrong duration, so the output is measured.
-        let duration = self.probe_video(&mp4).await?.format.duration;
+        let duration = self.probe_video(&output).await?.format.duration;
         let duration_sec: f64 =
             duration.and_then(|text| text.parse().ok()).ok_or_else(create_damaged_error)?;
         if duration_sec > MAX_DURATION_SEC {
@@ -80,15 +82,13 @@ impl VideoProcessor {
                 "a video must be at most 60 s long",
             ));
         }
-        let thumbnail_jpeg = self.extract_poster(&mp4).await?;
+        let thumbnail_jpeg = self.extract_poster(&output).await?;
         Ok(ProcessedMedia { content: MediaContent::Video { mp4, duration_sec }, thumbnail_jpeg })
     }
 
-    async fn probe_video(&self, path: &Path) -> ApiResult<Probe> {
-        let mut command = Command::new(&self.ffprobe_path);
+    async fn probe_video(&self, input: &File) -> ApiResult<Probe> {
+        let mut command = build_command(&self.ffprobe_path, input)?;
         command
-            .args(INPUT_ARGUMENTS)
-            .arg(path)
             .args(["-select_streams", "v:0", "-of", "json"])
             .args(["-show_entries", "stream=codec_name:format=duration"]);
         serde_json::from_slice(&run_command(&mut command).await?)
@@ -98,15 +98,13 @@ impl VideoProcessor {
     /// Removes the location and keeps the rotation. `-xerror` fails on a truncated input.
     async fn remux_without_metadata(
         &self,
-        input: &Path,
+        input: &File,
         output: &Path,
         codec_tag: &str,
     ) -> ApiResult<()> {
-        let mut command = Command::new(&self.ffmpeg_path);
+        let mut command = build_command(&self.ffmpeg_path, input)?;
         command
             .args(["-y", "-xerror"])
-            .args(INPUT_ARGUMENTS)
-            .arg(input)
             .args(["-map", "0:v:0", "-map", "0:a:0?", "-c:v", "copy", "-c:a", "aac"])
             .args(["-tag:v", codec_tag])
             .args(["-map_metadata", "-1", "-map_chapters", "-1"])
@@ -117,12 +115,10 @@ impl VideoProcessor {
         run_command(&mut command).await.map(drop)
     }
 
-    async fn extract_poster(&self, path: &Path) -> ApiResult<Vec<u8>> {
+    async fn extract_poster(&self, input: &File) -> ApiResult<Vec<u8>> {
         let edge = THUMBNAIL_EDGE_PIXELS;
-        let mut command = Command::new(&self.ffmpeg_path);
+        let mut command = build_command(&self.ffmpeg_path, input)?;
         command
-            .args(INPUT_ARGUMENTS)
-            .arg(path)
             .args(["-vf", &format!("scale={edge}:{edge}:force_original_aspect_ratio=decrease")])
             .args(["-frames:v", "1", "-q:v", "4", "-f", "mjpeg", "pipe:1"]);
         let jpeg = run_command(&mut command).await?;
@@ -142,21 +138,26 @@ fn select_codec_tag(codec_name: &str) -> ApiResult<&'static str> {
     }
 }
 
+/// `input` may have no name, so `program` gets it as `/dev/stdin`, which unlike `pipe:` can seek.
+fn build_command(program: &Path, mut input: &File) -> std::io::Result<Command> {
+    input.rewind()?;
+    let mut command = Command::new(program);
+    command.args(INPUT_ARGUMENTS).args(["-i", "/dev/stdin"]).stdin(input.try_clone()?);
+    Ok(command)
+}
+
 /// Returns the command's standard output.
 async fn run_command(command: &mut Command) -> ApiResult<Vec<u8>> {
     let program = command.as_std().get_program().to_string_lossy().into_owned();
-    let output = tokio::time::timeout(
-        PROCESS_TIMEOUT,
-        command.stdin(Stdio::null()).kill_on_drop(true).output(),
-    )
-    .await
-    .map_err(|_| anyhow::anyhow!("{program} ran longer than {PROCESS_TIMEOUT:?}"))?
-    .map_err(|error| {
-        ApiError::unavailable(
-            "video_unavailable",
-            format!("video needs FFmpeg, and {program} cannot run: {error}"),
-        )
-    })?;
+    let output = tokio::time::timeout(PROCESS_TIMEOUT, command.kill_on_drop(true).output())
+        .await
+        .map_err(|_| anyhow::anyhow!("{program} ran longer than {PROCESS_TIMEOUT:?}"))?
+        .map_err(|error| {
+            ApiError::unavailable(
+                "video_unavailable",
+                format!("video needs FFmpeg, and {program} cannot run: {error}"),
+            )
+        })?;
     if !output.status.success() {
         let stderr = String::from_utf8_lossy(&output.stderr);
         tracing::info!(program, %stderr, "rejected a video");

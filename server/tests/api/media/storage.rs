@@ -1,4 +1,8 @@
 use std::fs::File;
+use std::time::{Duration, SystemTime};
+
+use cagework_server::jobs::abandoned_files::delete_abandoned_files;
+use url::Url;
 
 use crate::support::*;
 
@@ -116,4 +120,31 @@ async fn orphaned_file_is_deleted_after_a_day() {
 
     assert!(!orphan_path.exists());
     assert_eq!(app.list_media_files().len(), FILES_PER_ITEM);
+}
+
+/// Returns whether a file of `age` in the store survives the deletion of abandoned files.
+async fn is_kept_by_deletion(file_name: String, age: Duration) -> bool {
+    let directory = tempfile::tempdir().unwrap();
+    std::fs::create_dir(directory.path().join("full")).unwrap();
+    let path = directory.path().join("full").join(file_name);
+    File::create(&path).unwrap().set_modified(SystemTime::now() - age).unwrap();
+
+    delete_abandoned_files(&Url::from_file_path(directory.path()).unwrap()).await;
+
+    path.exists()
+}
+
+#[tokio::test]
+async fn partial_file_of_a_killed_server_is_deleted() {
+    assert!(!is_kept_by_deletion(format!("{}#1", Uuid::new_v4()), Duration::from_mins(61)).await);
+}
+
+#[tokio::test]
+async fn partial_file_of_a_running_upload_is_kept() {
+    assert!(is_kept_by_deletion(format!("{}#1", Uuid::new_v4()), Duration::from_mins(30)).await);
+}
+
+#[tokio::test]
+async fn complete_file_is_not_abandoned() {
+    assert!(is_kept_by_deletion(Uuid::new_v4().to_string(), Duration::from_mins(61)).await);
 }
