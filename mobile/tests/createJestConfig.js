@@ -26,6 +26,7 @@ function createProject({ watchPlugins, ...preset }, projectOptions) {
     ...preset,
     clearMocks: true,
     setupFiles: [...preset.setupFiles, require.resolve('./mockNativeLibraries')],
+    setupFilesAfterEnv: [require.resolve('./failOnConsoleProblems')],
     testMatch: ['**/*.test.js', `**/*.test.${preset.haste.defaultPlatform}.js`],
     transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
