@@ -43,14 +43,16 @@ export function enqueueSessionEdit(sessionId, { body, labels }) {
 }
 
 /** A session that cannot have reached the server is dropped without a request. */
-export function enqueueSessionDeletion(sessionId) {
+export function enqueueSessionDeletion(sessionId, author) {
   return (dispatch, getState) => {
     const writes = findSessionWrites(getState(), sessionId);
     const creation = writes.find((write) => write.type === 'createSession');
     if (creation && (creation.attemptCount === 0 || creation.status === 'rejected')) {
       return dispatch(discardWrites(writes));
     }
-    const isStored = dispatch(enqueueWrites([{ type: 'deleteSession', sessionId, body: {} }]));
+    const isStored = dispatch(
+      enqueueWrites([{ type: 'deleteSession', sessionId, body: {} }], author),
+    );
     dispatch(discardWrites(writes.filter((write) => write !== creation)));
     return isStored;
   };
@@ -120,9 +122,10 @@ export function isFieldWrite(write) {
   return write.type === 'createSession' || write.type === 'updateSession';
 }
 
-function enqueueWrites(drafts) {
+/** `author` is `{ userId, membershipId }`, and defaults to the current membership. */
+function enqueueWrites(drafts, author) {
   return (dispatch, getState, { services, flushStorage }) => {
-    const author = {
+    const authorFields = author ?? {
       userId: selectAccount(getState()).user.id,
       membershipId: selectCurrentMembership(getState()).id,
     };
@@ -130,7 +133,7 @@ function enqueueWrites(drafts) {
       addWrites(
         drafts.map((draft) => ({
           id: services.generateId(),
-          ...author,
+          ...authorFields,
           ...draft,
           status: 'pending',
           attemptCount: 0,

@@ -20,17 +20,20 @@ export function findNextDataWrite(state) {
   );
 }
 
-/** An upload waits until the server has its session. */
+/** An upload waits until the server has its session, and has freed the slots of deleted media. */
 export function findNextUpload(state) {
   const writes = listSendableWrites(state);
-  const uncreatedSessionIds = writes
-    .filter((write) => write.type === 'createSession')
+  const blockedSessionIds = writes
+    .filter(
+      ({ type, status }) =>
+        type === 'createSession' || (type === 'deleteMedia' && status === 'pending'),
+    )
     .map((write) => write.sessionId);
   return writes.find(
     (write) =>
       write.type === 'uploadMedia' &&
       write.status === 'pending' &&
-      !uncreatedSessionIds.includes(write.sessionId),
+      !blockedSessionIds.includes(write.sessionId),
   );
 }
 

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useServices } from '../../services/ServicesContext';
 import { enqueueSessionDeletion, enqueueSessions } from '../../sync/queueActions';
 import { formatCount, pluralizeNoun } from '../../utils/format';
-import { useMembership } from '../account/AccountContext';
+import { useAccount, useMembership } from '../account/AccountContext';
 import { storeMediaFiles } from '../media/mediaFiles';
 import { toSessionFields } from '../sessions/sessionForm';
 import { showSaveToast } from '../sessions/showSaveToast';
@@ -12,6 +12,7 @@ import { showSaveToast } from '../sessions/showSaveToast';
 export function useLogSessions() {
   const dispatch = useDispatch();
   const services = useServices();
+  const { user } = useAccount();
   const membership = useMembership();
 
   async function buildSession(drill, { player, values }) {
@@ -35,8 +36,10 @@ export function useLogSessions() {
   }
 
   async function undoSessions(sessions) {
+    // The toast outlives a profile switch and a sign-out.
+    const author = { userId: user.id, membershipId: membership.id };
     const results = await Promise.all(
-      sessions.map(({ body }) => dispatch(enqueueSessionDeletion(body.id))),
+      sessions.map(({ body }) => dispatch(enqueueSessionDeletion(body.id, author))),
     );
     showSaveToast(results.every(Boolean), `${pluralizeNoun(sessions.length, 'Session')} removed.`);
   }
