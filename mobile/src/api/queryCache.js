@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { QUERY_ROOTS } from './queryRoots';
 
@@ -23,7 +23,13 @@ const UNPERSISTED_ROOTS = [
 export function createQueryClient() {
   // An offline query fails at once, instead of pausing. Reconnecting refetches everything.
   const queries = { networkMode: 'always', retry: false, staleTime: 30_000, gcTime: Infinity };
-  return new QueryClient({ defaultOptions: { queries } });
+  const queryCache = new QueryCache({ onError: discardRejectedData });
+  return new QueryClient({ queryCache, defaultOptions: { queries } });
+}
+
+/** Data that is deleted or denied would otherwise show again after a refetch fails offline. */
+function discardRejectedData(error, query) {
+  if (error.isRejection) query.setState({ data: undefined });
 }
 
 /** `isActive` prevents a throttled write from storing the cache again after it was deleted. */
@@ -60,13 +66,9 @@ export async function deleteQueryCaches(storage, keptMemberships) {
   await Promise.all(obsoleteKeys.map((key) => storage.removeItem(key)));
 }
 
-/** A query whose refetch failed offline keeps its data; one that the server rejected does not. */
+/** A query whose refetch failed offline keeps its data, so its status does not matter. */
 function isQueryPersisted({ queryKey, state }) {
-  return (
-    state.data !== undefined &&
-    !state.error?.isRejection &&
-    !UNPERSISTED_ROOTS.includes(queryKey[0])
-  );
+  return state.data !== undefined && !UNPERSISTED_ROOTS.includes(queryKey[0]);
 }
 
 function serializeCache({ clientState, ...metadata }) {

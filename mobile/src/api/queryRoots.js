@@ -30,5 +30,18 @@ export const QUERY_ROOTS = {
 };
 
 export function invalidateRoots(queryClient, roots) {
-  return queryClient.invalidateQueries({ predicate: (query) => roots.includes(query.queryKey[0]) });
+  return invalidateMatchingQueries(queryClient, (query) => roots.includes(query.queryKey[0]));
+}
+
+/**
+ * react-query restarts a running refetch, but lets a first load finish, although its response may
+ * predate the change. Those queries are therefore invalidated again.
+ */
+export async function invalidateMatchingQueries(queryClient, predicate) {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
 }

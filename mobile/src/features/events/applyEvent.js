@@ -1,5 +1,5 @@
-import { QUERY_ROOTS } from '../../api/queryRoots';
-import { refreshFeedSession } from '../feed/feedCache';
+import { invalidateMatchingQueries, QUERY_ROOTS } from '../../api/queryRoots';
+import { cancelFeedSessionRefresh, refreshFeedSession } from '../feed/feedCache';
 
 /** Everything that is derived from sessions. */
 const PROGRESS_ROOTS = [
@@ -43,15 +43,17 @@ const SINGLE_SESSION_TYPES = ['sessionCreated', 'highFivesChanged', 'mediaChange
 
 /** @param {import('../../api/schema').Event} event */
 export function applyEvent(queryClient, api, event) {
-  if (FULL_REFETCH_TYPES.includes(event.type)) queryClient.invalidateQueries();
+  if (FULL_REFETCH_TYPES.includes(event.type)) invalidateMatchingQueries(queryClient, () => true);
+  if (event.type === 'sessionChanged') cancelFeedSessionRefresh(queryClient, event.sessionId);
   if (SINGLE_SESSION_TYPES.includes(event.type))
     refreshFeedSession(queryClient, api, event.sessionId);
 
   const roots = ROOTS_BY_EVENT_TYPE[event.type] ?? [];
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey: [root, path] }) =>
+  invalidateMatchingQueries(
+    queryClient,
+    ({ queryKey: [root, path] }) =>
       roots.includes(root) && !isOtherPlayerPath(path, event.playerId),
-  });
+  );
 }
 
 function isOtherPlayerPath(path, playerId) {

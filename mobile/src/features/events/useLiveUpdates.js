@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useApi } from '../../api/ApiContext';
 import { useServices } from '../../services/ServicesContext';
-import { selectIsOnline } from '../../store/connectivitySlice';
+import { selectIsDisconnected, selectIsOnline } from '../../store/connectivitySlice';
 import { useSyncSender } from '../../sync/SyncProvider';
 import { useForegroundEffect } from '../../utils/useForegroundEffect';
 import { useMembership } from '../account/AccountContext';
@@ -24,12 +24,16 @@ export function useLiveUpdates() {
   const syncSender = useSyncSender();
   const token = useSelector(selectToken);
   const isOnline = useSelector(selectIsOnline);
+  const isDisconnected = useSelector(selectIsDisconnected);
   const membershipId = useMembership().id;
   const [connection] = useState(() =>
     createEventConnection({ services, credentials: { token, membershipId } }),
   );
 
-  const onEvent = useEffectEvent((event) => {
+  const onEvent = useEffectEvent((receivedEvent) => {
+    // On a weak signal, requests time out while the socket stays open, so no reconnection follows.
+    const hasRecovered = receivedEvent.type === 'heartbeat' && isDisconnected;
+    const event = hasRecovered ? { type: 'ready' } : receivedEvent;
     applyEvent(queryClient, api, event);
     if (event.type === 'ready') syncSender.retryNow();
     // After a failure, the next connection reads the account again.

@@ -4,6 +4,7 @@ import { QUERY_ROOTS } from '../../api/queryRoots';
 // Changes single sessions in the cached feed, without fetching its pages again.
 
 const FEED_KEY = buildQueryKey(QUERY_ROOTS.feed, '/feed');
+const getFeedItemsPath = (sessionId) => `/sessions/${sessionId}/feed-items`;
 
 /** `updateSession(session)` returns the new session, or null to remove its cards. */
 export function updateFeedSession(queryClient, sessionId, updateSession) {
@@ -42,15 +43,21 @@ export function storeFeedItems(queryClient, sessionItems) {
 
 /** A newer refresh of the same session cancels an older one, whose answer could arrive later. */
 export async function refreshFeedSession(queryClient, api, sessionId) {
-  const path = `/sessions/${sessionId}/feed-items`;
+  const path = getFeedItemsPath(sessionId);
   const queryKey = buildQueryKey(QUERY_ROOTS.session, path);
-  queryClient.removeQueries({ queryKey });
+  cancelFeedSessionRefresh(queryClient, sessionId);
   try {
     const { items } = await queryClient.fetchQuery({ queryKey, queryFn: () => api.get(path) });
     storeFeedItems(queryClient, items);
   } catch {
     // A deletion has an event of its own, and reconnecting refetches the feed.
   }
+}
+
+export function cancelFeedSessionRefresh(queryClient, sessionId) {
+  queryClient.removeQueries({
+    queryKey: buildQueryKey(QUERY_ROOTS.session, getFeedItemsPath(sessionId)),
+  });
 }
 
 function updatePages(queryClient, transformPages) {

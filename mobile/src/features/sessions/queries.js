@@ -19,12 +19,20 @@ export function useSessionQuery(sessionId) {
   const isUnsent = writes.some(
     (write) => write.type === 'createSession' && write.sessionId === sessionId,
   );
-  const { data, error, refetch } = useApiQuery(QUERY_ROOTS.session, getSessionPath(sessionId), {
-    enabled: !isUnsent,
-  });
+  const { data, error, isFetched, refetch } = useApiQuery(
+    QUERY_ROOTS.session,
+    getSessionPath(sessionId),
+    {
+      enabled: !isUnsent,
+    },
+  );
   const { data: feedItems } = useFeedQuery({ enabled: false });
 
-  const feedSession = error ? feedItems?.find((item) => item.id === sessionId)?.session : undefined;
+  // Unlike `error`, `isFetched` stays set during a refetch, so an open edit form stays mounted.
+  const feedSession =
+    isFetched && !error?.isRejection
+      ? feedItems?.find((item) => item.id === sessionId)?.session
+      : undefined;
   const storedSession = isUnsent ? { id: sessionId } : (data ?? feedSession);
   return {
     data: storedSession && applySessionWrites(storedSession, writes),
