@@ -48,7 +48,7 @@ export function refreshAccount() {
     const { token, accountRequestTime } = selectAuth(getState());
     if (token === requestToken && requestTime >= accountRequestTime) {
       dispatch(setAccountRequestTime(requestTime));
-      await dispatch(storeAccount(account));
+      await dispatch(updateAccount(account));
     }
     return account;
   };
@@ -76,7 +76,16 @@ function dropMembership(membershipId) {
   return (dispatch, getState) => {
     const account = selectAccount(getState());
     const memberships = account.memberships.filter(({ id }) => id !== membershipId);
-    return dispatch(storeAccount({ ...account, memberships }));
+    return dispatch(updateAccount({ ...account, memberships }));
+  };
+}
+
+/** Losing the last membership signs the user out. A user who signs in with none stays signed in. */
+function updateAccount(account) {
+  return (dispatch, getState) => {
+    const hasLostAccess =
+      account.memberships.length === 0 && selectMemberships(getState()).length > 0;
+    return dispatch(hasLostAccess ? clearSignIn({ wasTokenRefused: true }) : storeAccount(account));
   };
 }
 
