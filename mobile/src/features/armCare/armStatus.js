@@ -1,9 +1,11 @@
 import { sumRepsOnDate } from '../../sync/useUnsentSessions';
 import { sumValues } from '../../utils/collections';
-import { formatRelativeDay } from '../../utils/dates';
+import { formatRelativeDay, shiftIsoDate } from '../../utils/dates';
 import { formatCount } from '../../utils/format';
 
 // Reads the server's last answer. The thresholds themselves exist only on the server.
+
+const WINDOW_DAY_COUNT = 7;
 
 export function isThrowCategory(category) {
   return category === 'throwing' || category === 'pitching';
@@ -23,7 +25,10 @@ export function assessThrows({ status, unsentSessions, category, reps, today }) 
   const ownSessions = unsentSessions.filter(
     (session) => session.playerId === status.playerId && isThrowCategory(session.category),
   );
-  const unsentThrows = sumValues(ownSessions.map((session) => session.reps));
+  const windowDates = Array.from({ length: WINDOW_DAY_COUNT }, (_, index) =>
+    shiftIsoDate(today, -index),
+  );
+  const unsentThrows = sumValues(windowDates.map((date) => sumRepsOnDate(ownSessions, date)));
   const unsentPitches = sumRepsOnDate(
     ownSessions.filter((session) => session.category === 'pitching'),
     today,

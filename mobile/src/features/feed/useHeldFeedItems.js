@@ -15,13 +15,13 @@ export function useHeldFeedItems(items) {
     else if (!visibleIds) setVisibleIds(new Set(items.map((item) => item.id)));
   }
 
-  const heldCount = visibleIds
-    ? Math.max(
-        items.findIndex((item) => visibleIds.has(item.id)),
-        0,
-      )
-    : 0;
-  const visibleItems = useMemo(() => items.slice(heldCount), [items, heldCount]);
+  const visibleItems = useMemo(() => {
+    if (!visibleIds) return items;
+    // The items after this index are from older pages.
+    const lastVisibleIndex = items.findLastIndex((item) => visibleIds.has(item.id));
+    return items.filter((item, index) => index > lastVisibleIndex || visibleIds.has(item.id));
+  }, [items, visibleIds]);
+  const heldCount = items.length - visibleItems.length;
 
   return { visibleItems, heldCount, handleScroll, releaseItems: () => setVisibleIds(null) };
 }

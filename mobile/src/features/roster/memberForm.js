@@ -3,15 +3,17 @@ import * as yup from 'yup';
 
 import { jerseyNumberSchema, nameSchema, toNumberText } from '../../utils/validation';
 
-const BIRTH_MONTH_FORMATS = ['M/yyyy', 'yyyy/M', 'MMMM/yyyy'];
+const BIRTH_MONTH_FORMATS = ['M/yyyy', 'yyyy/M', 'MMyyyy', 'MMMM/yyyy'];
 
 /** Reads "4/2014", "04-2014", "2014-04" or "April 2014" as "2014-04". Other text gives "invalid". */
 export function parseBirthMonth(text) {
   if (!text?.trim()) return null;
   const now = new Date();
-  const dates = BIRTH_MONTH_FORMATS.map((pattern) =>
-    parse(text.trim().replace(/[\s./,-]+/g, '/'), pattern, now),
-  );
+  const normalizedText = text
+    .trim()
+    .replace(/[\s./,-]+/g, '/')
+    .replace(/^sept\b/i, 'Sep');
+  const dates = BIRTH_MONTH_FORMATS.map((pattern) => parse(normalizedText, pattern, now));
   const date = dates.find((candidate) => candidate.getFullYear() >= 1900 && candidate <= now);
   return date ? format(date, 'yyyy-MM') : 'invalid';
 }
