@@ -1,5 +1,8 @@
 export { generateEmail } from '../../harness/team';
-export { createTestServices, renderApp } from './renderApp';
+export * from './flows';
+export * from './mediaFiles';
+export * from './renderApp';
+export * from './user';
 
 /** Provided by BackendEnvironment. */
 export const { backend, createTestTeam } = globalThis.harness;

@@ -1,0 +1,258 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+
+import {
+  createTeamWithPlayer,
+  createTestServices,
+  createTestTeam,
+  expectControl,
+  expectResponse,
+  expectStoredSessions,
+  expectText,
+  logSession,
+  logSessionWithMedia,
+  pressControls,
+  renderApp,
+  signInByEmail,
+  startSession,
+  waitUntilStored,
+} from './support';
+
+async function renderOfflineApp(member) {
+  const app = await renderApp({ member });
+  await waitUntilStored(app.services, '/drills', '/feed');
+  app.services.network.setOnline(false);
+  await expectText('Offline');
+  return app;
+}
+
+async function logRejectedSession(code) {
+  const { player } = await createTeamWithPlayer();
+  const { services } = await renderApp({ member: player });
+  const endFault = services.apiRoutes.failRoute('POST /sessions', { status: 422, code });
+  await logSessionWithMedia(services, { kind: 'photo' });
+  await expectText('This session wasn’t saved');
+  endFault();
+  return { player, services };
+}
+
+describe('starting offline', () => {
+  test('the cached feed shows under the banner', async () => {
+    const { player } = await createTeamWithPlayer();
+    await player.logSession({ drillName: 'Short hops' });
+    const { restartApp } = await renderOfflineApp(player);
+
+    await restartApp();
+
+    await expectText('Offline');
+    await expectControl('Short hops, 25 reps');
+  });
+
+  test('a player who never opened Log can log with their equipment', async () => {
+    const { player } = await createTeamWithPlayer();
+    await player.api.post(`/players/${player.id}/equipment`, { type: 'bat', label: 'Maple 32' });
+    const { services, restartApp } = await renderApp({ member: player });
+    await waitUntilStored(services, 'Tee work', 'Maple 32');
+    services.network.setOnline(false);
+
+    await restartApp();
+    await startSession();
+    await pressControls('Add details', 'Maple 32', 'Save with details');
+
+    await expectText('Queued');
+  });
+
+  test('a screen with no cache says so, and loads after reconnecting', async () => {
+    const { player } = await createTeamWithPlayer();
+    const { services } = await renderOfflineApp(player);
+
+    await pressControls('Goals');
+    await expectText('You’re offline');
+    services.network.setOnline(true);
+
+    await expectText('No active goals');
+  });
+});
+
+test('an edit that was started offline keeps its input through reconnecting', async () => {
+  const { player } = await createTeamWithPlayer();
+  const session = await player.logSession({ notes: 'Felt good' });
+  const { services } = await renderOfflineApp(player);
+  await pressControls('Tee work, 25 reps', 'Edit session', '50 reps');
+
+  await player.logSession({ reps: 777 });
+  services.network.setOnline(true);
+  await waitUntilStored(services, '"reps":777');
+  await pressControls('Save changes');
+
+  await expectResponse(player, `/sessions/${session.id}`, { reps: 50, notes: 'Felt good' });
+});
+
+test('after requests time out on an open socket, a heartbeat reloads the screen', async () => {
+  const { admin } = await createTestTeam();
+  const socket = { close() {} };
+  const services = { ...createTestServices(), createWebSocket: () => socket };
+  const endFault = services.apiRoutes.interceptAllRequests(() =>
+    Promise.reject(new AxiosError('timeout exceeded', AxiosError.ETIMEDOUT)),
+  );
+  await renderApp({ member: admin, services });
+  await expectText('That didn’t load');
+
+  endFault();
+  socket.onmessage({ data: JSON.stringify({ type: 'heartbeat' }) });
+
+  await expectText('No sessions yet — log the first one.');
+});
+
+describe('the sync queue', () => {
+  test('keeps a session and its video through a restart', async () => {
+    const { player } = await createTeamWithPlayer();
+    const { services, restartApp } = await renderOfflineApp(player);
+    await logSessionWithMedia(services, { kind: 'video' });
+
+    await restartApp();
+    await expectText('Queued');
+    services.network.setOnline(true);
+
+    await expectStoredSessions(player, [{ reps: 25, media: [{ kind: 'video' }] }]);
+    await waitFor(() => expect(services.fileStore.listPaths()).toEqual([]));
+  });
+
+  test('survives a 401, and is sent after the next sign-in', async () => {
+    const { team, player } = await createTeamWithPlayer();
+    const { services } = await renderOfflineApp(player);
+    await logSession();
+
+    await player.api.delete('/auth/tokens');
+    services.network.setOnline(true);
+    await expectText(/^You were signed out/);
+    await signInByEmail(player.email);
+
+    await expectResponse(team.admin, '/feed', { items: [{ playerId: player.id }] });
+  });
+
+  test('is neither shown to nor sent as the next user of the device', async () => {
+    const { team, player } = await createTeamWithPlayer();
+    const teammate = await team.addPlayer({ displayName: 'Toni Teammate' });
+    const { services } = await renderOfflineApp(player);
+    await logSession({ drillName: 'Short hops' });
+    await pressControls('Me', 'Sign out', 'Sign out anyway');
+    await expectControl('Email me a code');
+
+    services.network.setOnline(true);
+    await signInByEmail(teammate.email);
+    await logSession({ drillName: 'Tee work' });
+
+    await expectResponse(team.admin, '/feed', { items: [{ session: { drillName: 'Tee work' } }] });
+    expect(screen.queryByText('Short hops')).toBeNull();
+    expect(services.apiRoutes.listRequests('POST /sessions')).toHaveLength(1);
+  });
+
+  test('is sent as the membership that wrote it, after an offline profile switch', async () => {
+    const { team, player } = await createTeamWithPlayer();
+    await team.addPlayer({ displayName: 'Sam Sibling', email: player.email });
+    const { services } = await renderOfflineApp(player);
+    await logSession();
+
+    await pressControls(/switch profile$/, /^Sam Sibling,/);
+    await expectControl('Sam · Test Team, switch profile');
+    expect(screen.queryByText('Queued')).toBeNull();
+    services.network.setOnline(true);
+
+    await expectStoredSessions(player, [{ loggedBy: player.id }]);
+  });
+
+  test('sends an Undo as the membership that logged, after a profile switch', async () => {
+    const { team, player } = await createTeamWithPlayer();
+    await team.addPlayer({ displayName: 'Sam Sibling', email: player.email });
+    await renderApp({ member: player });
+    await logSession();
+    await expectStoredSessions(player, [{ reps: 25 }]);
+
+    await pressControls(/switch profile$/, /^Sam Sibling,/, 'Undo');
+
+    await expectStoredSessions(player, []);
+  });
+
+  test('makes signing out ask first', async () => {
+    const { player } = await createTeamWithPlayer();
+    const { services } = await renderOfflineApp(player);
+    await logSession();
+
+    await pressControls('Me', 'Sign out');
+    await expectText(/^This phone has 1 unsent session/);
+    await pressControls('Cancel');
+
+    expect(await services.secureStorage.getToken()).toBe(player.token);
+  });
+});
+
+describe('a rejected session', () => {
+  test('shows its reason, and does not hold up the next session', async () => {
+    const { player } = await logRejectedSession('session_too_old');
+
+    await logSession({ drillName: 'Short hops' });
+
+    await expectStoredSessions(player, [{ drillName: 'Short hops' }]);
+    await expectText('Sessions can only go back 30 days.');
+  });
+
+  test('is sent with its photo after Edit', async () => {
+    const { player } = await logRejectedSession('session_too_old');
+
+    await pressControls('Edit', '50 reps', 'Save changes');
+
+    await expectStoredSessions(player, [{ reps: 50, media: [{ kind: 'photo' }] }]);
+  });
+
+  test('is sent again when it is saved unchanged', async () => {
+    const { player } = await logRejectedSession('session_in_future');
+
+    await pressControls('Edit', 'Save changes');
+
+    await expectStoredSessions(player, [{ reps: 25 }]);
+  });
+
+  test('is removed with its file by Discard', async () => {
+    const { services } = await logRejectedSession('session_too_old');
+
+    await pressControls('Discard', 'Discard for good');
+
+    await expectText('No sessions yet — log the first one.');
+    await waitFor(() => expect(services.fileStore.listPaths()).toEqual([]));
+  });
+});
+
+describe('an upload', () => {
+  const UPLOAD_ROUTE = 'POST /sessions/*/media';
+
+  test('fails after 5 attempts, and succeeds on Retry', async () => {
+    const { player } = await createTeamWithPlayer();
+    const { services, restartApp } = await renderApp({ member: player });
+    const countAttempts = () => services.apiRoutes.listRequests(UPLOAD_ROUTE).length;
+    const endFault = services.apiRoutes.failRoute(UPLOAD_ROUTE, { status: 500, code: 'internal' });
+    await logSessionWithMedia(services, { kind: 'photo' });
+
+    // A restart keeps the attempt count, and skips the backoff.
+    for (const attemptCount of [1, 2, 3, 4]) {
+      await waitFor(() => expect(countAttempts()).toBeGreaterThanOrEqual(attemptCount));
+      await restartApp();
+    }
+    await expectText('Your photo didn’t upload');
+    expect(countAttempts()).toBe(5);
+    endFault();
+    await pressControls('Retry');
+
+    await expectStoredSessions(player, [{ media: [{ kind: 'photo' }] }]);
+  });
+
+  test('of an unsupported file shows the cause, and leaves the session whole', async () => {
+    const { player } = await createTeamWithPlayer();
+    const { services } = await renderApp({ member: player });
+
+    await logSessionWithMedia(services, { kind: 'photo', content: 'plain text, and not an image' });
+
+    await expectText(/^Use a JPEG, PNG or WebP photo/);
+    await expectStoredSessions(player, [{ reps: 25, media: [] }]);
+  });
+});
