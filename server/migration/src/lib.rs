@@ -22,6 +22,7 @@ impl MigratorTrait for Migrator {
             include_migration!("m0003_coaching"),
             include_migration!("m0004_built_in_drills"),
             include_migration!("m0005_import_keys"),
+            include_migration!("m0006_history_indexes"),
         ]
     }
 }

@@ -1,12 +1,12 @@
 use crate::prelude::*;
 
 /// The built-in drills and the team's own, archived and unshared ones included.
+pub fn is_in_catalog(team_id: Uuid) -> Condition {
+    Condition::any().add(drill::Column::TeamId.is_null()).add(drill::Column::TeamId.eq(team_id))
+}
+
 pub fn select_catalog(team_id: Uuid) -> Select<drill::Entity> {
-    drill::Entity::find().filter(
-        Condition::any()
-            .add(drill::Column::TeamId.is_null())
-            .add(drill::Column::TeamId.eq(team_id)),
-    )
+    drill::Entity::find().filter(is_in_catalog(team_id))
 }
 
 /// Finds archived drills too, because a session can wait offline while its drill is archived.

@@ -5,6 +5,7 @@ use sea_orm::sea_query::Query;
 
 use crate::domain::calendar::DateRange;
 use crate::domain::goal::{GoalPace, GoalProgress, GoalStatus};
+use crate::features::drills::queries::is_in_catalog;
 use crate::features::players::{MemberName, PlayerIdentity};
 use crate::prelude::*;
 
@@ -74,7 +75,7 @@ pub async fn load_goals(
         .all(database)
         .await?;
     let members = members.into_iter().map(PlayerIdentity::from).collect_vec();
-    let reps = sum_reps_by_goal_and_player(database, goal_ids).await?;
+    let reps = sum_reps_by_goal_and_player(database, team_id, goal_ids).await?;
 
     let goals = goals.into_iter().map(|goal| {
         let participant_ids = participant_ids.remove(&goal.id).unwrap_or_default();
@@ -87,6 +88,7 @@ pub async fn load_goals(
 /// Sums every player's sessions within each goal's dates and category.
 async fn sum_reps_by_goal_and_player(
     database: &impl ConnectionTrait,
+    team_id: Uuid,
     goal_ids: Vec<Uuid>,
 ) -> ApiResult<HashMap<(Uuid, Uuid), i64>> {
     use sea_orm::ExprTrait;
@@ -108,6 +110,8 @@ async fn sum_reps_by_goal_and_player(
         .inner_join(drill::Entity, session::Relation::Drill.def())
         .and_where(goal::Column::Id.eq_any(goal_ids))
         .and_where(has_category)
+        // Changes no result, and keeps PostgreSQL from reading every team's drills.
+        .and_where(is_in_catalog(team_id).into())
         .add_group_by(keys)
         .to_owned();
 
