@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { Client, escapeIdentifier } from 'pg';
 
+import { runInScope } from './scope.js';
 import { SetupError } from './SetupError.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://cagework:cagework@localhost/cagework';
@@ -24,17 +25,26 @@ function describeConnectionError(error, url) {
   return `Cannot connect to PostgreSQL at ${url.host} (${error.message || error.code}). Start it, or correct DATABASE_URL.`;
 }
 
-async function runQuery(url, statement, parameters) {
-  const client = new Client({ connectionString: url.href, connectionTimeoutMillis: 10_000 });
-  try {
-    await client.connect().catch((error) => {
-      throw new SetupError(describeConnectionError(error, url));
-    });
+/** Resolves with a `pg` client that ends with `scope`. `options` has the format of PGOPTIONS. */
+async function connectClient(scope, url, options) {
+  const client = new Client({
+    connectionString: url.href,
+    options,
+    connectionTimeoutMillis: 10_000,
+  });
+  scope.defer(() => client.end());
+  await client.connect().catch((error) => {
+    throw new SetupError(describeConnectionError(error, url));
+  });
+  return client;
+}
+
+function runQuery(url, statement, parameters) {
+  return runInScope(async (scope) => {
+    const client = await connectClient(scope, url);
     const { rows } = await client.query(statement, parameters);
     return rows;
-  } finally {
-    await client.end();
-  }
+  });
 }
 
 /** Returns a handle to a database on the server of `DATABASE_URL`, by default the one it names. */
@@ -44,6 +54,7 @@ export function getDatabase(name = readDatabaseUrl().pathname.slice(1)) {
   return {
     name,
     url: url.href,
+    connect: (scope, options) => connectClient(scope, url, options),
     query: (statement, parameters) => runQuery(url, statement, parameters),
   };
 }

@@ -42,7 +42,11 @@ export async function createTeam(backend, options = {}) {
     email: adminEmail,
     profile: { displayName: adminName, timeZone },
   });
+  return connectTeam(backend, { admin, name, timeZone });
+}
 
+/** Returns the functions that add members to the existing team of `admin`. */
+export function connectTeam(backend, { admin, name, timeZone }) {
   function createInvite({ role = 'player', email = generateEmail(role), ...fields } = {}) {
     return admin.api.post('/invites', { role, email, ...fields });
   }
