@@ -85,5 +85,5 @@ export function MilestoneSection({ stats: { milestones, upcomingMilestones } }) 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -sizes.screenMargin },
   scrollerContent: { gap: 8, paddingHorizontal: sizes.screenMargin },
-  best: { minWidth: 116, maxWidth: 180, paddingHorizontal: 14, paddingVertical: 12 },
+  best: { minWidth: 132, maxWidth: 180, paddingHorizontal: 14, paddingVertical: 12 },
 });
