@@ -31,7 +31,9 @@ export async function createDevice(page, { apiBaseUrl }) {
       ];
       await page.context().setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
     }
-    await loadApp(link ? `/?${new URLSearchParams({ link })}` : '/');
+    const firstRequest = member && page.waitForRequest(`${apiBaseUrl}/**`);
+    await Promise.all([firstRequest, loadApp(link ? `/?${new URLSearchParams({ link })}` : '/')]);
+    await apiRoutes.waitForIdle();
   }
 
   return {
