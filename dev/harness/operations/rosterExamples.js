@@ -3,7 +3,7 @@ import { generateEmail } from '../team.js';
 const ROSTER_TEXT = 'Name,Number\nAda Cruz,7\n';
 
 /** Examples for the roster and the team's settings. */
-export function createRosterExamples({ team, player }) {
+export function createRosterExamples({ team }) {
   const { admin } = team;
   const targetMember = ({ id }) => ({ caller: admin, params: { id } });
 
