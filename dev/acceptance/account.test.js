@@ -91,6 +91,38 @@ describe('cached data and images are cleared', () => {
     await expectControl(/^0 day streak/);
     await expectClearedCaches(services);
   });
+
+  test('by unlinking one of a parent’s players', async () => {
+    const { team, player } = await createTeamWithPlayer();
+    const sibling = await team.addPlayer();
+    const parent = await team.addParent([player.id, sibling.id]);
+    const { services } = await renderApp({ member: parent });
+    const readKeys = async () => (await services.keyValueStorage.getAllKeys()).join();
+    await waitFor(async () => expect(await readKeys()).toContain(sibling.id));
+
+    await team.admin.api.patch(`/roster/${parent.id}`, { linkedPlayerIds: [player.id] });
+
+    await waitFor(async () => expect(await readKeys()).not.toContain(sibling.id));
+    expect(services.imageCache.clear).toHaveBeenCalled();
+  });
+});
+
+test('a second parent invite adds its player to the open profile', async () => {
+  const { team, player } = await createTeamWithPlayer();
+  const sibling = await team.addPlayer({ displayName: 'Noor Haddad' });
+  const parent = await team.addParent([player.id]);
+  await team.admin.api.post('/invites', {
+    email: parent.email,
+    role: 'parent',
+    linkedPlayerIds: [sibling.id],
+  });
+  await renderApp({ member: parent });
+
+  await pressControls(/switch profile/, /^Join /);
+  await enterText('Your name', parent.displayName);
+  await pressControls('Join the team', 'Players');
+
+  await expectControl(/^Noor Haddad/);
 });
 
 test('signing out everywhere revokes the tokens of other devices', async () => {

@@ -51,9 +51,9 @@ export function createPersistOptions({ storage, membership, isActive }) {
   };
 }
 
-/** Includes the role, because a cache must not outlive the rights that filled it. */
-export function getCacheKey(membership) {
-  return `${STORAGE_KEY_PREFIX}${membership.id}:${membership.role}`;
+/** Includes the role and the links, because a cache must not outlive the rights that filled it. */
+export function getCacheKey({ id, role, linkedPlayerIds }) {
+  return STORAGE_KEY_PREFIX + [id, role, ...[...linkedPlayerIds].sort()].join(':');
 }
 
 /** Deletes every stored cache but those of `keptMemberships`. */
