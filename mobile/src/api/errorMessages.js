@@ -3,6 +3,7 @@ const SAVE_AS_CSV = 'In your spreadsheet app, choose Save As or Export, then “
 const MESSAGES_BY_CODE = {
   network: 'Can’t reach Cagework. Check your connection and try again.',
   timeout: 'Cagework took too long to answer. Try again.',
+  internal_error: 'Cagework had a problem on its end. Give it a moment.',
   rate_limited: 'Too many tries. Wait 15 minutes, then try again.',
   daily_limit_reached: 'That’s the limit for one day. Try again tomorrow.',
   validation_failed: 'Something here isn’t right. Check it and try again.',
@@ -77,6 +78,8 @@ const MESSAGES_BY_CODE = {
   roster_not_utf8: `That file’s text encoding would garble names. ${SAVE_AS_CSV}`,
   roster_no_name_column:
     'We can’t find the names. Add a header row with “Name”, or “First” and “Last”.',
+  roster_unclosed_quote:
+    'A cell starts with a quotation mark that never ends. Remove it and try again.',
   roster_empty: 'There are no players under the header row.',
   roster_too_long: 'A roster can have up to 500 rows.',
 };

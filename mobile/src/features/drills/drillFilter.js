@@ -17,7 +17,7 @@ export function useDrillFilter() {
 }
 
 /** Matches every word, in any order, ignoring case, accents and punctuation. */
-export function filterDrills(drills, { searchText, category }) {
+function filterDrills(drills, { searchText, category }) {
   const words = searchText.split(/\s+/).map(normalizeSearchText);
 
   return drills.filter((drill) => {
