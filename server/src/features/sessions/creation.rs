@@ -46,9 +46,8 @@ pub async fn create_session(
             .await?;
             (StatusCode::CREATED, celebrated_milestones)
         };
+    let session = load_session(&transaction, &caller, session_id).await?;
     transaction.commit().await?;
-
-    let session = load_session(&state.database, &caller, session_id).await?;
     Ok((status, Json(SavedSession { session, celebrated_milestones })))
 }
 

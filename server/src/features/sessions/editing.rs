@@ -38,9 +38,8 @@ pub async fn update_session(
         recompute_player_progress(&transaction, &player, caller.now).await?;
     let event = Event::SessionChanged { session_id: id, player_id: player.id };
     publish_event(&transaction, caller.team.id, event).await?;
+    let session = load_session(&transaction, &caller, id).await?;
     transaction.commit().await?;
-
-    let session = load_session(&state.database, &caller, id).await?;
     Ok(Json(SavedSession { session, celebrated_milestones }))
 }
 

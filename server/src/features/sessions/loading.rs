@@ -2,7 +2,7 @@
 
 use std::collections::HashMap;
 
-use sea_orm::{DatabaseConnection, DbErr};
+use sea_orm::DbErr;
 
 use super::queries::select_session;
 use super::responses::{FeedMilestone, FeedPersonalBest, HighFiveGiver, Session, SessionSummary};
@@ -49,7 +49,7 @@ struct SessionChildren {
 }
 
 pub async fn load_session(
-    database: &DatabaseConnection,
+    database: &impl ConnectionTrait,
     caller: &CurrentMembership,
     id: Uuid,
 ) -> ApiResult<Session> {
@@ -58,7 +58,7 @@ pub async fn load_session(
 }
 
 pub async fn load_summaries(
-    database: &DatabaseConnection,
+    database: &impl ConnectionTrait,
     caller: &CurrentMembership,
     query: Select<session::Entity>,
 ) -> ApiResult<Vec<SessionSummary>> {
@@ -67,7 +67,7 @@ pub async fn load_summaries(
 }
 
 pub async fn load_sessions(
-    database: &DatabaseConnection,
+    database: &impl ConnectionTrait,
     caller: &CurrentMembership,
     query: Select<session::Entity>,
 ) -> ApiResult<Vec<Session>> {
@@ -85,7 +85,7 @@ pub async fn load_sessions(
 }
 
 async fn load_children(
-    database: &DatabaseConnection,
+    database: &impl ConnectionTrait,
     ids: Vec<Uuid>,
 ) -> Result<SessionChildren, DbErr> {
     let media = media::Entity::find()
