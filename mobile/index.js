@@ -8,7 +8,11 @@ import { deleteTemporaryFiles } from './src/services/temporaryFiles';
 const services = createDeviceServices();
 
 function Root() {
-  return <SafeAreaProvider initialMetrics={initialWindowMetrics}><App services={services} /></SafeAreaProvider>;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
 }
 
 registerRootComponent(Root);
