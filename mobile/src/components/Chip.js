@@ -83,7 +83,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: 4,
     justifyContent: 'center',
   },
-  fill: { flex: 1 },
+  fill: { flex: 1, paddingHorizontal: 1 },
   chip: {
     minHeight: 36,
     paddingHorizontal: 14,

@@ -4,22 +4,19 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
 import { FormTextField, useFormField } from '../../../components/form/formFields';
 import { FieldButton } from '../../../components/form/TextField';
-import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
-import { toggleValue } from '../../../utils/collections';
-import { WEEKDAY_NAMES } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/format';
 import { LIMITS } from '../../../utils/limits';
 import { CategoryTile } from '../../drills/components/CategoryTile';
 import { DrillPickerSheet } from '../../drills/components/DrillPickerSheet';
 import { createPlanItem, listValidPlanItems } from '../planForm';
 import { useThrowLoadQuery } from '../queries';
+import { WeekdayPicker } from './WeekdayPicker';
 
 export function PlanItemFields({ form }) {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'items' });
@@ -89,19 +86,7 @@ function PlanItemCard({ form, name, item, onRemove }) {
         inputMode="numeric"
       />
       <Field errorMessage={weekdays.errorMessage}>
-        <Row gap={2}>
-          {WEEKDAY_NAMES.map((weekdayName, index) => (
-            <Chip
-              key={weekdayName}
-              title={weekdayName.slice(0, 2)}
-              label={weekdayName}
-              role="checkbox"
-              isSelected={weekdays.value.includes(index + 1)}
-              fill
-              onPress={() => weekdays.onChange(toggleValue(weekdays.value, index + 1))}
-            />
-          ))}
-        </Row>
+        <WeekdayPicker value={weekdays.value} onChange={weekdays.onChange} />
       </Field>
     </Card>
   );

@@ -67,7 +67,7 @@ export function RepsStepper({ form, drillName }) {
           onPress={() => setReps(reps + 1)}
         />
       </Row>
-      <Row gap={8} role="radiogroup">
+      <Row gap={6} role="radiogroup">
         {PRESETS.map((preset) => (
           <Chip
             key={preset}
