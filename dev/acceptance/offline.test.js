@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { AppState } from 'react-native';
 
 import {
   createTeamWithPlayer,
@@ -36,6 +37,20 @@ async function logRejectedSession(code) {
   return { player, services };
 }
 
+/** Discards every later write, as if the process had ended at that moment. */
+function freezeStorageOnceQueueIsEmpty({ keyValueStorage }) {
+  const { setItem } = keyValueStorage;
+  return new Promise((resolve) => {
+    keyValueStorage.setItem = (key, value) => {
+      if (key === 'persist:syncQueue' && JSON.parse(value).writes === '[]') {
+        keyValueStorage.setItem = async () => {};
+        resolve();
+      }
+      return setItem(key, value);
+    };
+  });
+}
+
 describe('starting offline', () => {
   test('the cached feed shows under the banner', async () => {
     const { player } = await createTeamWithPlayer();
@@ -45,6 +60,20 @@ describe('starting offline', () => {
     await restartApp();
 
     await expectText('Offline');
+    await expectControl('Short hops, 25 reps');
+  });
+
+  test('a session shows if the app was killed as it left the sync queue', async () => {
+    const { player } = await createTeamWithPlayer();
+    const { services, restartApp } = await renderOfflineApp(player);
+    await logSession({ drillName: 'Short hops' });
+    const storageFrozen = freezeStorageOnceQueueIsEmpty(services);
+    services.network.setOnline(true);
+    await storageFrozen;
+    services.network.setOnline(false);
+
+    await restartApp();
+
     await expectControl('Short hops, 25 reps');
   });
 
@@ -104,7 +133,35 @@ test('after requests time out on an open socket, a heartbeat reloads the screen'
   await expectText('No sessions yet — log the first one.');
 });
 
+test('returning to the foreground shows what a suspended socket missed', async () => {
+  const { player } = await createTeamWithPlayer();
+  const services = createTestServices();
+  jest.spyOn(services, 'createWebSocket').mockReturnValueOnce({ close() {} });
+  await renderApp({ member: player, services });
+  await expectText('No sessions yet — log the first one.');
+  await player.logSession({ drillName: 'Short hops' });
+
+  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
+
+  await expectControl('Short hops, 25 reps');
+});
+
 describe('the sync queue', () => {
+  test('says when the storage is full, and still sends the session', async () => {
+    const { player } = await createTeamWithPlayer();
+    const { services } = await renderOfflineApp(player);
+    jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
+    // redux-persist logs each failed write.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+
+    await logSession();
+    await expectText(/^This phone’s storage is full/);
+    services.network.setOnline(true);
+
+    await expectStoredSessions(player, [{ reps: 25 }]);
+    services.keyValueStorage.setItem.mockRestore();
+  });
+
   test('keeps a session and its video through a restart', async () => {
     const { player } = await createTeamWithPlayer();
     const { services, restartApp } = await renderOfflineApp(player);

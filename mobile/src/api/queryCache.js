@@ -1,5 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { QUERY_ROOTS } from './queryRoots';
 
@@ -33,22 +34,32 @@ function discardRejectedData(error, query) {
 }
 
 /** `isActive` prevents a throttled write from storing the cache again after it was deleted. */
-export function createPersistOptions({ storage, membership, isActive }) {
-  const persister = createAsyncStoragePersister({
-    key: getCacheKey(membership),
-    storage: {
-      getItem: (key) => storage.getItem(key),
-      setItem: (key, value) => isActive() && storage.setItem(key, value),
-      removeItem: (key) => storage.removeItem(key),
-    },
-    serialize: serializeCache,
-  });
-  return {
-    persister,
+export function createPersistedCache({ storage, membership, isActive }) {
+  const queryClient = createQueryClient();
+  const cacheKey = getCacheKey(membership);
+  const setItem = (key, value) => isActive() && storage.setItem(key, value);
+  const persistOptions = {
+    persister: createAsyncStoragePersister({
+      key: cacheKey,
+      storage: {
+        getItem: (key) => storage.getItem(key),
+        setItem,
+        removeItem: (key) => storage.removeItem(key),
+      },
+      serialize: serializeCache,
+    }),
     buster: String(CACHE_FORMAT_VERSION),
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: isQueryPersisted },
   };
+
+  /** Starts a write at once, where the persister waits up to 1 second. Both ignore a failure. */
+  function flushCache() {
+    const persister = { persistClient: (client) => setItem(cacheKey, serializeCache(client)) };
+    persistQueryClientSave({ ...persistOptions, persister, queryClient }).catch(() => {});
+  }
+
+  return { queryClient, persistOptions, flushCache };
 }
 
 /** Includes the role and the links, because a cache must not outlive the rights that filled it. */

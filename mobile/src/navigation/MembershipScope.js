@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { ApiContext } from '../api/ApiContext';
-import { createPersistOptions, createQueryClient, getCacheKey } from '../api/queryCache';
+import { createPersistedCache, getCacheKey } from '../api/queryCache';
 import { MembershipContext } from '../features/account/AccountContext';
 import { selectMemberships } from '../features/account/accountSlice';
 import { useApiClient } from '../features/auth/useApiClient';
@@ -18,9 +18,8 @@ export function MembershipScope({ membership, children }) {
   const store = useStore();
   const { keyValueStorage } = useServices();
   const api = useApiClient(membership.id);
-  const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() =>
-    createPersistOptions({
+  const [{ queryClient, persistOptions, flushCache }] = useState(() =>
+    createPersistedCache({
       storage: keyValueStorage,
       membership,
       isActive: () =>
@@ -33,7 +32,7 @@ export function MembershipScope({ membership, children }) {
       <ApiContext value={api}>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           {children}
-          <BackgroundTasks />
+          <BackgroundTasks flushCache={flushCache} />
           <CelebrationHost />
         </PersistQueryClientProvider>
       </ApiContext>
@@ -41,8 +40,8 @@ export function MembershipScope({ membership, children }) {
   );
 }
 
-function BackgroundTasks() {
-  useConfirmedWrites();
+function BackgroundTasks({ flushCache }) {
+  useConfirmedWrites(flushCache);
   useLiveUpdates();
   useOfflineLoggingData();
   return null;

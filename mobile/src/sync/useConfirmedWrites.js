@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useApi } from '../api/ApiContext';
@@ -11,10 +11,11 @@ import { updateCachedSession } from '../features/sessions/queries';
 import { applyWrite, buildSessionItem } from './applyPendingWrites';
 import { useSyncSender } from './SyncProvider';
 
-/** Puts each confirmed write's result into the query cache, before the write leaves the queue. */
-export function useConfirmedWrites() {
+/** Stores each confirmed write's result in the query cache, before the write leaves the queue. */
+export function useConfirmedWrites(flushCache) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const isRestoring = useIsRestoring();
   const sender = useSyncSender();
   const membershipId = useMembership().id;
 
@@ -23,13 +24,14 @@ export function useConfirmedWrites() {
       sender.subscribe(({ write, result }) => {
         if (write.membershipId !== membershipId) return;
         storeResult(queryClient, write, result);
+        if (!isRestoring) flushCache();
         // The server sends this event too, but the socket may be closed.
         applyEvent(queryClient, api, {
           type: getEventType(write, result),
           sessionId: write.sessionId,
         });
       }),
-    [api, membershipId, queryClient, sender],
+    [api, flushCache, isRestoring, membershipId, queryClient, sender],
   );
 }
 
