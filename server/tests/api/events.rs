@@ -1,6 +1,15 @@
+use std::time::Duration;
+
 use cagework_server::infrastructure::event_bus::{Event, publish_event};
 
 use crate::support::*;
+
+/// Moves the runtime's timers, which the injected clock does not control.
+async fn advance_timers(duration: Duration) {
+    tokio::time::pause();
+    tokio::time::advance(duration).await;
+    tokio::time::resume();
+}
 
 #[tokio::test]
 async fn teammate_receives_the_ids_of_a_new_session() {
@@ -102,6 +111,28 @@ async fn demotion_applies_to_the_open_socket() {
     admin.create_resource("/goals", build_goal(json!({}))).await;
 
     assert_eq!(socket.receive_event().await["type"], "goalsChanged");
+}
+
+#[tokio::test]
+async fn socket_without_events_gets_a_heartbeat() {
+    let app = TestApp::spawn().await;
+    let player = app.create_team().await.add_player().await;
+    let mut socket = app.subscribe_to_events(&player).await;
+
+    advance_timers(Duration::from_secs(25)).await;
+
+    assert_eq!(socket.receive_event().await["type"], "heartbeat");
+}
+
+#[tokio::test]
+async fn socket_that_sends_nothing_for_a_minute_is_closed() {
+    let app = TestApp::spawn().await;
+    let player = app.create_team().await.add_player().await;
+    let mut socket = app.subscribe_to_events(&player).await;
+
+    advance_timers(Duration::from_secs(61)).await;
+
+    assert_eq!(socket.receive_message().await, Err(1001));
 }
 
 #[tokio::test]

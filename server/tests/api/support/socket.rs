@@ -33,10 +33,13 @@ impl TestApp {
 impl EventSocket {
     /// Returns the next event, or the code with which the server closed the socket.
     pub async fn receive_message(&mut self) -> Result<Value, u16> {
-        match tokio::time::timeout(RECEIVE_TIMEOUT, self.0.receive_message()).await.unwrap() {
-            WsMessage::Text(text) => Ok(serde_json::from_str(&text).unwrap()),
-            WsMessage::Close(Some(frame)) => Err(frame.code.into()),
-            message => panic!("unexpected message {message:?}"),
+        loop {
+            match tokio::time::timeout(RECEIVE_TIMEOUT, self.0.receive_message()).await.unwrap() {
+                WsMessage::Text(text) => return Ok(serde_json::from_str(&text).unwrap()),
+                WsMessage::Close(Some(frame)) => return Err(frame.code.into()),
+                WsMessage::Ping(_) => {}
+                message => panic!("unexpected message {message:?}"),
+            }
         }
     }
 
