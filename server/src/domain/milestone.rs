@@ -52,6 +52,11 @@ impl fmt::Display for MilestoneKind {
     }
 }
 
+/// Orders the milestones of one session by their stored names.
+pub fn find_kind_index(name: &str) -> Option<usize> {
+    MILESTONE_KINDS.iter().position(|kind| kind.to_string() == name)
+}
+
 pub struct SessionVolume {
     pub session_id: Uuid,
     pub local_date: NaiveDate,

@@ -1,6 +1,8 @@
 //! The bests and milestones on a player's profile.
 
-use crate::domain::milestone::MILESTONE_KINDS;
+use std::cmp::Reverse;
+
+use crate::domain::milestone::{MILESTONE_KINDS, find_kind_index};
 use crate::prelude::*;
 
 #[derive(DerivePartialModel, Serialize, ToSchema)]
@@ -21,6 +23,9 @@ pub struct PersonalBest {
 #[sea_orm(entity = "milestone::Entity")]
 #[serde(rename_all = "camelCase")]
 pub struct Milestone {
+    #[sea_orm(from_expr = "session::Column::ReceiptSequence")]
+    #[serde(skip)]
+    receipt_sequence: i64,
     kind: String,
     #[sea_orm(from_expr = "session::Column::PerformedAt")]
     achieved_at: DateTime<Utc>,
@@ -54,13 +59,15 @@ pub async fn load_milestones(
     database: &impl ConnectionTrait,
     player_id: Uuid,
 ) -> ApiResult<Vec<Milestone>> {
-    Ok(milestone::Entity::find()
+    let mut milestones: Vec<Milestone> = milestone::Entity::find()
         .inner_join(session::Entity)
         .filter(milestone::Column::PlayerId.eq(player_id))
-        .order_by_desc(session::Column::ReceiptSequence)
         .into_partial_model()
         .all(database)
-        .await?)
+        .await?;
+    milestones
+        .sort_by_cached_key(|row| Reverse((row.receipt_sequence, find_kind_index(&row.kind))));
+    Ok(milestones)
 }
 
 /// The next rep milestone and the next streak milestone.

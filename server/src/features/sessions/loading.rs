@@ -6,7 +6,7 @@ use sea_orm::DbErr;
 
 use super::queries::select_session;
 use super::responses::{FeedMilestone, FeedPersonalBest, HighFiveGiver, Session, SessionSummary};
-use crate::domain::milestone::MILESTONE_KINDS;
+use crate::domain::milestone::find_kind_index;
 use crate::features::players::MemberName;
 use crate::prelude::*;
 
@@ -111,9 +111,7 @@ async fn load_children(
         personal_bests.all(database),
         milestones.all(database)
     )?;
-    milestones.sort_by_cached_key(|milestone| {
-        MILESTONE_KINDS.iter().position(|kind| kind.to_string() == milestone.kind)
-    });
+    milestones.sort_by_cached_key(|milestone| find_kind_index(&milestone.kind));
     Ok(SessionChildren {
         media: media.into_iter().into_group_map_by(|item| item.session_id),
         high_fives: high_fives.into_iter().into_group_map_by(|row| row.session_id),
