@@ -9,32 +9,28 @@ import { createTemporaryDirectory } from '../../harness/temporaryDirectory.js';
 import { createDemoTemplate } from './demoBackend.js';
 
 /**
- * Serves a development bundle, which keeps React's warnings. It is exported once, so that a file
- * saved during the run reloads no page.
+ * The bundle is exported once, so that a file saved during the run reloads no page. Tests get a
+ * development bundle, which keeps React's warnings.
  */
-async function servePreview(scope) {
+async function servePreview(scope, { isReleaseBundle }) {
   const outputDirectory = await createTemporaryDirectory(scope);
+  const modeArgs = isReleaseBundle ? [] : ['--dev', '--no-minify'];
   await runProcess(
     scope,
     buildExpoCommand({
-      args: [
-        'export',
-        '--platform',
-        'web',
-        '--dev',
-        '--no-minify',
-        '--output-dir',
-        outputDirectory,
-      ],
+      args: ['export', '--platform', 'web', ...modeArgs, '--output-dir', outputDirectory],
       cwd: DEV_DIRECTORY,
     }),
   );
   return startHttpServer(scope, { handleRequest: sirv(outputDirectory, { single: true }) });
 }
 
-export default async function setUpRun() {
+export default async function setUpRun({ metadata }) {
   const scope = createScope();
-  const results = await Promise.allSettled([servePreview(scope), createDemoTemplate(scope)]);
+  const results = await Promise.allSettled([
+    servePreview(scope, metadata),
+    createDemoTemplate(scope),
+  ]);
   const failure = results.find(({ status }) => status === 'rejected');
   if (failure) {
     await scope.close();
