@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { FieldButton } from '../../../components/form/TextField';
 import { Icon } from '../../../components/Icon';
@@ -22,6 +24,7 @@ export function LogDrillList({ filter, playerId, selectedDrillId, onSelect, onSe
   const query = useDrillsQuery();
   const recentSessions = useRecentDrills(playerId);
   const bests = useDrillBests(playerId);
+  const selectDrill = useLatestCallback(onSelect);
 
   const drills = filter.apply(query.data?.filter((drill) => !drill.archived) ?? []);
   const recentDrills = recentSessions
@@ -65,14 +68,19 @@ export function LogDrillList({ filter, playerId, selectedDrillId, onSelect, onSe
           drill={drill}
           subtitle={describeHistory(drill)}
           isSelected={drill.id === selectedDrillId}
-          onPress={() => onSelect(drill)}
+          onSelect={selectDrill}
         />
       )}
     />
   );
 }
 
-function SelectableDrillRow({ drill, isSelected, ...rowProps }) {
+const SelectableDrillRow = memo(function SelectableDrillRow({
+  drill,
+  isSelected,
+  onSelect,
+  ...rowProps
+}) {
   const navigation = useNavigation();
   const accessory = isSelected ? (
     <Icon name="check-circle" size={24} color="accentText" />
@@ -84,7 +92,15 @@ function SelectableDrillRow({ drill, isSelected, ...rowProps }) {
     />
   );
 
-  return <DrillRow drill={drill} isSelected={isSelected} accessory={accessory} {...rowProps} />;
-}
+  return (
+    <DrillRow
+      drill={drill}
+      isSelected={isSelected}
+      accessory={accessory}
+      onPress={() => onSelect(drill)}
+      {...rowProps}
+    />
+  );
+});
 
 const styles = StyleSheet.create({ list: { flexBasis: 0 } });
