@@ -22,6 +22,9 @@ function describeConnectionError(error, url) {
   if (AUTHENTICATION_ERROR_CODES.includes(error.code)) {
     return `PostgreSQL rejected the login of "${url.username}". Create the role with "sudo -u postgres createuser --createdb --pwprompt ${url.username}", or correct DATABASE_URL.`;
   }
+  if (error.message.startsWith('SASL') && !url.password) {
+    return `PostgreSQL requires a password for "${url.username}". Add it to DATABASE_URL.`;
+  }
   return `Cannot connect to PostgreSQL at ${url.host} (${error.message || error.code}). Start it, or correct DATABASE_URL.`;
 }
 
