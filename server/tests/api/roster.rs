@@ -9,6 +9,20 @@ async fn can_read_on_roster(client: &Client, text: &str) -> bool {
 }
 
 #[tokio::test]
+async fn members_with_the_same_name_are_ordered_by_id() {
+    let app = TestApp::spawn().await;
+    let team = app.create_team().await;
+    let coach = team.add_member(Role::Coach, "Alex Kim").await;
+    let mut ids = vec![coach.id.to_string()];
+    for _ in 0..5 {
+        ids.push(team.add_member(Role::Player, "Alex Kim").await.id.to_string());
+    }
+    ids.sort();
+
+    assert_eq!(coach.list_field("/roster", "id").await, ids);
+}
+
+#[tokio::test]
 async fn only_coaches_see_emails() {
     let app = TestApp::spawn().await;
     let team = app.create_team().await;

@@ -53,6 +53,7 @@ async fn list_team_arms(
     caller.require_coach()?;
     let players = select_active_players(caller.team.id)
         .order_by_asc(membership::Column::DisplayName)
+        .order_by_asc(membership::Column::Id)
         .find_also_related(player_stats::Entity)
         .all(&state.database)
         .await?;

@@ -71,6 +71,7 @@ pub async fn load_goals(
     let members = membership::Entity::find()
         .filter(membership::Column::TeamId.eq(team_id))
         .order_by_asc(membership::Column::DisplayName)
+        .order_by_asc(membership::Column::Id)
         .into_partial_model::<MemberName>()
         .all(database)
         .await?;

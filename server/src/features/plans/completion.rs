@@ -69,6 +69,7 @@ pub async fn get_plan_completion(
         DateRange::week_of(query.date.unwrap_or(today.clamp(plan.start_date, plan.end_date)));
     let players = select_active_players(caller.team.id)
         .order_by_asc(membership::Column::DisplayName)
+        .order_by_asc(membership::Column::Id)
         .all(&state.database)
         .await?;
     let logged_reps =

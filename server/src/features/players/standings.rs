@@ -29,6 +29,7 @@ pub async fn load_standings(
 ) -> ApiResult<Vec<PlayerStanding>> {
     let players = select_active_players(team_id)
         .order_by_asc(membership::Column::DisplayName)
+        .order_by_asc(membership::Column::Id)
         .find_also_related(player_stats::Entity);
     let totals = select_team_sessions(team_id)
         .select_only()

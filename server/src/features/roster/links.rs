@@ -18,6 +18,7 @@ pub async fn load_parent_links(
         .filter(membership::Column::Status.eq(MembershipStatus::Active))
         .filter(membership::Column::Role.eq(Role::Player))
         .order_by_asc(membership::Column::DisplayName)
+        .order_by_asc(membership::Column::Id)
         .all(database)
         .await?;
     Ok(links.into_iter().map(|link| (link.parent_id, link.player_id)).into_group_map())

@@ -139,6 +139,7 @@ pub async fn load_memberships(
 ) -> ApiResult<Vec<Membership>> {
     let rows = query
         .order_by_asc(Column::DisplayName)
+        .order_by_asc(Column::Id)
         .find_also_related(user::Entity)
         .all(database)
         .await?;
