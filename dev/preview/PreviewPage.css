@@ -37,7 +37,7 @@
   width: 390px;
   height: var(--phone-height);
   border: 0;
-  border-radius: 47px;
+  clip-path: inset(0 round 47px);
 }
 
 .preview-page .dev-panel {
@@ -59,7 +59,7 @@
   .phone-frame iframe {
     width: 100vw;
     height: 100dvh;
-    border-radius: 0;
+    clip-path: none;
   }
 
   .phone-frame::after,
