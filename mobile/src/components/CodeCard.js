@@ -13,6 +13,7 @@ export function CodeCard({ label, code, caption }) {
       <Text
         variant="numberLarge"
         color="accentText"
+        align="center"
         selectable
         maxFontSizeMultiplier={1}
         aria-label={[...code].join(' ')}
@@ -29,5 +30,5 @@ export function CodeCard({ label, code, caption }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: 24 },
-  code: { fontSize: 36, letterSpacing: 3 },
+  code: { fontSize: 34, letterSpacing: 2 },
 });

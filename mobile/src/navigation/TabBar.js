@@ -54,7 +54,13 @@ function TabButton({ name, isSelected, onPress }) {
     >
       <Icon name={ICONS_BY_ROUTE[name]} size={26} color={color} />
       <Animated.View style={[styles.indicator, indicatorStyle]} />
-      <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+      <Text
+        variant="micro"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={1}
+        style={styles.label}
+      >
         {name}
       </Text>
     </Touchable>
@@ -69,5 +75,7 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, gap: 2, paddingTop: 8, alignItems: 'center' },
+  // "Leaderboard" is wider than a fifth of a 320-point window.
+  label: { width: 76 },
   indicator: { width: 18, height: 3, borderRadius: 2, backgroundColor: colors.accent },
 }));
