@@ -65,3 +65,30 @@ test('a session with a photo that is logged offline survives a reload, and syncs
     .toMatchObject({ items: [{ session: { reps: 50, media: [{ kind: 'photo' }] } }] });
   await expect(page.getByText('Queued')).toBeHidden();
 });
+
+test('the lowest drill on the screen stays visible once it is selected', async ({
+  page,
+  device,
+  demo,
+}) => {
+  await device.launchApp({ member: demo.members.player });
+  await runSteps('Log')({ page, device });
+  const drillRow = page.getByRole('button', { name: /^Low tee,/ });
+  await drillRow.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  await device.waitForIdle();
+
+  await runSteps(/^Low tee,/)({ page, device });
+
+  await expect(page.getByText('reps of Low tee')).toBeVisible();
+  await expect(drillRow).toBeInViewport({ ratio: 1 });
+});
+
+test('Log reopens at the recent drills after a save', async ({ page, device, createTestTeam }) => {
+  const team = await createTestTeam();
+  await device.launchApp({ member: await team.addPlayer() });
+  await runSteps('Log', /^Short hops,/, 'Save')({ page, device });
+
+  await runSteps('Log')({ page, device });
+
+  await expect(page.getByText('Recent', { exact: true })).toBeInViewport();
+});

@@ -7,6 +7,7 @@ import { joinDetails } from '../../../utils/format';
 import { CategoryTile } from './CategoryTile';
 
 export function DrillRow({
+  ref,
   sectionTitle,
   drill,
   subtitle = describeDrill(drill),
@@ -17,7 +18,7 @@ export function DrillRow({
   const styles = useStyles();
 
   return (
-    <Column gap={8}>
+    <Column ref={ref} gap={8}>
       {sectionTitle && <SectionHeader title={sectionTitle} />}
       <Card style={[styles.card, isSelected && styles.selected]}>
         <Column fill>

@@ -15,16 +15,25 @@ import { useDrillsQuery } from '../../drills/queries';
 import { TodaysWork } from '../../plans/components/TodaysWork';
 import { useDrillBests, useRecentDrills } from '../../players/queries';
 import { formatMetric } from '../../sessions/metrics';
+import { useRowKeptVisible } from '../useRowKeptVisible';
 
 const MAX_RECENT_DRILL_COUNT = 5;
 
 /** Today's work, then the player's recent drills, then the catalog by category. */
-export function LogDrillList({ filter, playerId, selectedDrillId, onSelect, onSearchFocus }) {
+export function LogDrillList({
+  listRef,
+  filter,
+  playerId,
+  selectedDrillId,
+  onSelect,
+  onSearchFocus,
+}) {
   const { isPlayer } = useMembership();
   const query = useDrillsQuery();
   const recentSessions = useRecentDrills(playerId);
   const bests = useDrillBests(playerId);
   const selectDrill = useLatestCallback(onSelect);
+  const { rowRef, listProps } = useRowKeptVisible(listRef);
 
   const drills = filter.apply(query.data?.filter((drill) => !drill.archived) ?? []);
   const recentDrills = recentSessions
@@ -50,6 +59,7 @@ export function LogDrillList({ filter, playerId, selectedDrillId, onSelect, onSe
 
   return (
     <QueryList
+      {...listProps}
       query={query}
       items={rows}
       gap={8}
@@ -64,6 +74,7 @@ export function LogDrillList({ filter, playerId, selectedDrillId, onSelect, onSe
       emptyState={<NoDrillsFound filter={filter} />}
       renderItem={({ item: { sectionTitle, drill } }) => (
         <SelectableDrillRow
+          ref={drill.id === selectedDrillId ? rowRef : undefined}
           sectionTitle={sectionTitle}
           drill={drill}
           subtitle={describeHistory(drill)}

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -37,6 +37,8 @@ export function LogScreen({ navigation, route }) {
   const { data: equipment } = useEquipmentQuery(playerId);
   const filter = useDrillFilter();
   const [drill, setDrill] = useState(null);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   function selectDrill(nextDrill) {
     const lastSession = recentDrills.find(({ drillId }) => drillId === nextDrill.id);
@@ -71,6 +73,7 @@ export function LogScreen({ navigation, route }) {
     setDrill(null);
     form.reset();
     filter.setSearchText('');
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
     navigation.navigate('Feed', { savedAt: Date.now() });
   }
 
@@ -78,6 +81,7 @@ export function LogScreen({ navigation, route }) {
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Screen header={<LogHeader />}>
         <LogDrillList
+          listRef={listRef}
           filter={filter}
           playerId={playerId}
           selectedDrillId={drill?.id}
