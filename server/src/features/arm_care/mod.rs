@@ -3,7 +3,9 @@
 pub mod flags;
 mod status;
 
-use crate::features::roster::queries::{find_player_with_stats, select_active_players};
+use crate::features::roster::queries::{
+    MemberOrder, find_player_with_stats, select_active_players,
+};
 use crate::prelude::*;
 use flags::{ArmCareFlag, load_team_flags};
 use status::{ArmStatus, RecentThrows};
@@ -52,8 +54,7 @@ async fn list_team_arms(
 ) -> ApiResult<Json<List<ArmStatus>>> {
     caller.require_coach()?;
     let players = select_active_players(caller.team.id)
-        .order_by_asc(membership::Column::DisplayName)
-        .order_by_asc(membership::Column::Id)
+        .order_by_member_name()
         .find_also_related(player_stats::Entity)
         .all(&state.database)
         .await?;

@@ -7,6 +7,7 @@ use crate::domain::calendar::DateRange;
 use crate::domain::goal::{GoalPace, GoalProgress, GoalStatus};
 use crate::features::drills::queries::is_in_catalog;
 use crate::features::players::{MemberName, PlayerIdentity};
+use crate::features::roster::queries::MemberOrder;
 use crate::prelude::*;
 
 #[derive(Serialize, ToSchema)]
@@ -70,8 +71,7 @@ pub async fn load_goals(
         participants.into_iter().map(|row| (row.goal_id, row.player_id)).into_group_map();
     let members = membership::Entity::find()
         .filter(membership::Column::TeamId.eq(team_id))
-        .order_by_asc(membership::Column::DisplayName)
-        .order_by_asc(membership::Column::Id)
+        .order_by_member_name()
         .into_partial_model::<MemberName>()
         .all(database)
         .await?;

@@ -1,5 +1,6 @@
 use std::collections::HashMap;
 
+use crate::features::roster::queries::MemberOrder;
 use crate::infrastructure::random_code::normalize_code;
 use crate::infrastructure::rate_limiter::WRONG_CODES_PER_IP;
 use crate::prelude::*;
@@ -67,7 +68,7 @@ pub async fn load_invite_players(
 ) -> ApiResult<HashMap<Uuid, Vec<membership::Model>>> {
     let links = invite_link::Entity::find()
         .filter(invite_link::Column::InviteId.eq_any(invite_ids))
-        .order_by_asc(membership::Column::DisplayName)
+        .order_by_member_name()
         .find_both_related(membership::Entity)
         .all(database)
         .await?;

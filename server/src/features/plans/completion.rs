@@ -4,7 +4,7 @@ use super::listing::PlanItem;
 use super::schedule::{Schedule, load_schedule, load_schedules};
 use crate::domain::calendar::{DateRange, add_days, get_week_start};
 use crate::features::players::PlayerIdentity;
-use crate::features::roster::queries::{find_active_player, select_active_players};
+use crate::features::roster::queries::{MemberOrder, find_active_player, select_active_players};
 use crate::http::fields::validate_date;
 use crate::prelude::*;
 
@@ -67,11 +67,8 @@ pub async fn get_plan_completion(
     let (plan, today) = (&schedules[0].plan, caller.team_today());
     let week =
         DateRange::week_of(query.date.unwrap_or(today.clamp(plan.start_date, plan.end_date)));
-    let players = select_active_players(caller.team.id)
-        .order_by_asc(membership::Column::DisplayName)
-        .order_by_asc(membership::Column::Id)
-        .all(&state.database)
-        .await?;
+    let players =
+        select_active_players(caller.team.id).order_by_member_name().all(&state.database).await?;
     let logged_reps =
         sum_logged_reps(&state.database, session::Column::TeamId.eq(caller.team.id), week).await?;
 

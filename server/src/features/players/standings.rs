@@ -7,7 +7,7 @@ use sea_orm::DatabaseConnection;
 use super::PlayerIdentity;
 use crate::domain::calendar::DateRange;
 use crate::domain::streak::is_inactive;
-use crate::features::roster::queries::select_active_players;
+use crate::features::roster::queries::{MemberOrder, select_active_players};
 use crate::features::sessions::queries::select_team_sessions;
 use crate::prelude::*;
 
@@ -28,8 +28,7 @@ pub async fn load_standings(
     now: DateTime<Utc>,
 ) -> ApiResult<Vec<PlayerStanding>> {
     let players = select_active_players(team_id)
-        .order_by_asc(membership::Column::DisplayName)
-        .order_by_asc(membership::Column::Id)
+        .order_by_member_name()
         .find_also_related(player_stats::Entity);
     let totals = select_team_sessions(team_id)
         .select_only()

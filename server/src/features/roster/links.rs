@@ -2,7 +2,7 @@
 
 use std::collections::HashMap;
 
-use super::queries::{require_active_players, select_active_players};
+use super::queries::{MemberOrder, require_active_players, select_active_players};
 use crate::prelude::*;
 
 /// Active player ids by parent id.
@@ -17,8 +17,7 @@ pub async fn load_parent_links(
         .filter(parent_link::Column::ParentId.eq_any(parent_ids))
         .filter(membership::Column::Status.eq(MembershipStatus::Active))
         .filter(membership::Column::Role.eq(Role::Player))
-        .order_by_asc(membership::Column::DisplayName)
-        .order_by_asc(membership::Column::Id)
+        .order_by_member_name()
         .all(database)
         .await?;
     Ok(links.into_iter().map(|link| (link.parent_id, link.player_id)).into_group_map())

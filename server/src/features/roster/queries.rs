@@ -18,6 +18,16 @@ impl membership::Model {
     }
 }
 
+/// Applies to a query that selects or joins `memberships`.
+pub trait MemberOrder: QueryOrder {
+    /// The id gives members with the same name a stable order.
+    fn order_by_member_name(self) -> Self {
+        self.order_by_asc(Column::DisplayName).order_by_asc(Column::Id)
+    }
+}
+
+impl<E: EntityTrait> MemberOrder for Select<E> {}
+
 /// A new active membership in the team's time zone.
 pub fn build_membership(
     team: &team::Model,
@@ -137,12 +147,7 @@ pub async fn load_memberships(
     caller: &CurrentMembership,
     query: Select<membership::Entity>,
 ) -> ApiResult<Vec<Membership>> {
-    let rows = query
-        .order_by_asc(Column::DisplayName)
-        .order_by_asc(Column::Id)
-        .find_also_related(user::Entity)
-        .all(database)
-        .await?;
+    let rows = query.order_by_member_name().find_also_related(user::Entity).all(database).await?;
     let ids = rows.iter().map(|(member, _)| member.id).collect_vec();
     let links = load_parent_links(database, ids.clone()).await?;
     let consents: Vec<GuardianConsent> = guardian_consent::Entity::find()
